@@ -1,0 +1,61 @@
+import type { Database, InitSqlJsStatic } from 'sql.js';
+// The inline build embeds its WebAssembly, so it loads under both Jest and tsx.
+// @ts-expect-error @types/sql.js does not declare this entry point.
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import type { SqlConnection, SqliteAdapter, SqlValue } from '../../src/device/sqlite';
+
+function readRows<Row>(database: Database, sql: string, parameters?: SqlValue[]): Row[] {
+  const statement = database.prepare(sql, parameters);
+  try {
+    const rows: Row[] = [];
+    while (statement.step()) {
+      rows.push(statement.getAsObject() as Row);
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+function createConnection(database: Database): SqlConnection {
+  let isClosed = false;
+
+  async function runOperation<Result>(operation: () => Result): Promise<Result> {
+    if (isClosed) {
+      throw new Error('The SQLite connection is closed');
+    }
+    return Promise.resolve(operation());
+  }
+
+  return {
+    execute: (sql) => runOperation(() => void database.exec(sql)),
+    run: (sql, parameters = []) => runOperation(() => void database.run(sql, parameters)),
+    getAll: (sql, parameters) => runOperation(() => readRows(database, sql, parameters)),
+    close: () =>
+      runOperation(() => {
+        isClosed = true;
+      }),
+  };
+}
+
+/** SQLite on sql.js. Like a file, the data outlives a connection until deleteDatabase. */
+export function createInMemorySqlite(): SqliteAdapter {
+  let database: Database | null = null;
+
+  return {
+    async openConnection() {
+      const sqlJs = await (initSqlJs as InitSqlJsStatic)();
+      // Reopening from an export discards an uncommitted transaction, as a process restart does.
+      const previousDatabase = database;
+      database = new sqlJs.Database(previousDatabase?.export());
+      previousDatabase?.close();
+      return createConnection(database);
+    },
+    deleteDatabase() {
+      database?.close();
+      database = null;
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import type { Asset } from '../../domain/entities';
+import { requireRecord } from '../../domain/errors';
+import { createMatchKey } from '../../domain/textKeys';
+import { type BatchListener, insertRows, updateRows } from '../bulkWrite';
+import type { Reader, Transaction } from '../database';
+import { JSON_LIST } from '../sqlFragments';
+import {
+  ASSET_COLUMNS,
+  ASSET_DETAILS_MAPPING,
+  ASSET_INSERT_MAPPING,
+  type AssetRow,
+  parseAssetRow,
+} from './assetTable';
+
+const STATUS_COLUMNS = ['id', 'status', 'statusConfirmedAt', 'updatedAt'] as const;
+const ROOM_ASSIGNMENT_COLUMNS = ['id', 'roomId', 'hasManualRoom', 'updatedAt'] as const;
+
+export type AssetStatusRecord = Pick<Asset, (typeof STATUS_COLUMNS)[number]>;
+export type AssetRoomRecord = Pick<Asset, (typeof ROOM_ASSIGNMENT_COLUMNS)[number]>;
+
+async function selectAssets(reader: Reader, clauses: string, parameters: string[]) {
+  const sql = `SELECT ${ASSET_COLUMNS.join(', ')} FROM assets ${clauses}`;
+  return (await reader.getAll<AssetRow>(sql, parameters)).map(parseAssetRow);
+}
+
+export async function getAsset(reader: Reader, assetId: string): Promise<Asset> {
+  const [asset] = await selectAssets(reader, 'WHERE id = ?', [assetId]);
+  return requireRecord(asset, 'Asset', assetId);
+}
+
+export async function findAssetByCode(
+  reader: Reader,
+  buildingId: string,
+  code: string,
+): Promise<Asset | null> {
+  const [asset] = await selectAssets(reader, 'WHERE buildingId = ? AND codeKey = ?', [
+    buildingId,
+    createMatchKey(code),
+  ]);
+  return asset ?? null;
+}
+
+/** Returns every asset of the building, sorted naturally by code. */
+export function listAssets(reader: Reader, buildingId: string): Promise<Asset[]> {
+  return selectAssets(reader, 'WHERE buildingId = ? ORDER BY sortKey', [buildingId]);
+}
+
+export function listAssetStatuses(
+  reader: Reader,
+  assetIds: string[],
+): Promise<AssetStatusRecord[]> {
+  return reader.getAll(`SELECT ${STATUS_COLUMNS.join(', ')} FROM assets WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(assetIds),
+  ]);
+}
+
+export async function listAssetRooms(
+  reader: Reader,
+  assetIds: string[],
+): Promise<AssetRoomRecord[]> {
+  const rows = await reader.getAll<Pick<AssetRow, keyof AssetRoomRecord>>(
+    `SELECT ${ROOM_ASSIGNMENT_COLUMNS.join(', ')} FROM assets WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(assetIds)],
+  );
+  return rows.map((row) => ({ ...row, hasManualRoom: row.hasManualRoom === 1 }));
+}
+
+export function insertAssets(
+  transaction: Transaction,
+  assets: Asset[],
+  onBatchWritten?: BatchListener,
+): Promise<void> {
+  return insertRows(transaction, ASSET_INSERT_MAPPING, assets, onBatchWritten);
+}
+
+/** Writes everything but the status, which only updateAssetStatuses changes. */
+export function updateAssetDetails(
+  transaction: Transaction,
+  assets: Asset[],
+  onBatchWritten?: BatchListener,
+): Promise<void> {
+  return updateRows(transaction, ASSET_DETAILS_MAPPING, assets, onBatchWritten);
+}
+
+export function updateAssetStatuses(
+  transaction: Transaction,
+  records: AssetStatusRecord[],
+): Promise<void> {
+  const createRow = (record: AssetStatusRecord) => record;
+  return updateRows(
+    transaction,
+    { tableName: 'assets', columns: STATUS_COLUMNS, createRow },
+    records,
+  );
+}
+
+export function updateAssetRooms(
+  transaction: Transaction,
+  records: AssetRoomRecord[],
+): Promise<void> {
+  const createRow = (record: AssetRoomRecord) => record;
+  return updateRows(
+    transaction,
+    { tableName: 'assets', columns: ROOM_ASSIGNMENT_COLUMNS, createRow },
+    records,
+  );
+}
+
+/** Removes the asset's evidence links and keeps the evidence. */
+export function deleteAssetRow(transaction: Transaction, assetId: string): Promise<void> {
+  return transaction.run('DELETE FROM assets WHERE id = ?', [assetId]);
+}

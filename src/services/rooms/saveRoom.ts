@@ -1,0 +1,43 @@
+import {
+  findRoom,
+  getNextRoomSortOrder,
+  getRoom,
+  insertRooms,
+  updateRoom,
+} from '../../database/rooms/roomRepository';
+import type { RoomDetails } from '../../domain/entities';
+import { DomainError } from '../../domain/errors';
+import type { DatabaseContext } from '../serviceContext';
+import { writeToBuilding } from '../writeToBuilding';
+
+export interface SaveRoomInput {
+  buildingId: string;
+  /** Omitted to create a room. */
+  roomId?: string;
+  details: RoomDetails;
+}
+
+/** Returns the id of the room. Rejects with `duplicateRoom` when another has the floor and name. */
+export function saveRoom(
+  context: DatabaseContext,
+  { buildingId, roomId, details }: SaveRoomInput,
+): Promise<string> {
+  return writeToBuilding(context, buildingId, async (transaction) => {
+    const matchingRoom = await findRoom(transaction, buildingId, details);
+    if (matchingRoom !== null && matchingRoom.id !== roomId) {
+      throw new DomainError(
+        'duplicateRoom',
+        `room "${details.name}" on floor "${details.floor}" already exists in building ${buildingId}`,
+      );
+    }
+
+    if (roomId === undefined) {
+      const id = context.createId();
+      const sortOrder = await getNextRoomSortOrder(transaction, buildingId);
+      await insertRooms(transaction, [{ ...details, id, buildingId, sortOrder }]);
+      return id;
+    }
+    await updateRoom(transaction, { ...(await getRoom(transaction, roomId)), ...details });
+    return roomId;
+  });
+}

@@ -1,0 +1,30 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { TextDecoder } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+
+// @exodus/bytes relies on Node's decoder when it runs in Node, and Expo's preset replaces that global.
+Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true });
+
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// Without a viewport and a row height, FlashList mounts every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 80 }),
+  };
+});
