@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+
+import type { CameraAdapter, CameraPermission, CameraPreviewProps } from '../../src/device/camera';
+import type { FileStore } from '../../src/device/fileStore';
+import { drawScene } from '../demo/drawScene';
+import {
+  createSvgUri,
+  encodeJpeg,
+  recordCanvas,
+  renderSvgToCanvas,
+  writeCacheFile,
+} from './canvasMedia';
+
+export type CameraState = CameraPermission | 'error';
+
+const SCENE_SVG = drawScene({ scene: 'airHandler', label: 'AHU-01', lines: [], variant: 0 }, 1200);
+
+/** A camera that points at a drawing. Opening the settings grants a denied permission. */
+export function createBrowserCamera(files: FileStore, initialState: CameraState): CameraAdapter {
+  const hasError = initialState === 'error';
+  let permission = hasError ? 'granted' : initialState;
+
+  function Preview({ ref, isTorchOn, zoom, onReady, onError }: CameraPreviewProps) {
+    const recordingController = useRef<AbortController>(null);
+    const reportStart = useEffectEvent(() =>
+      hasError ? onError(new Error('Camera failed to start: camera=error is set')) : onReady(),
+    );
+    useEffect(() => reportStart(), []);
+
+    useImperativeHandle(ref, () => ({
+      takePhoto: async () =>
+        writeCacheFile(files, 'Camera', 'jpg', encodeJpeg(await renderSvgToCanvas(SCENE_SVG))),
+      async recordVideo(maxDurationSeconds) {
+        const controller = new AbortController();
+        recordingController.current = controller;
+        const timeout = setTimeout(() => controller.abort(), maxDurationSeconds * 1000);
+        const bytes = await recordCanvas(await renderSvgToCanvas(SCENE_SVG), controller.signal);
+        clearTimeout(timeout);
+        return writeCacheFile(files, 'Camera', 'webm', bytes);
+      },
+      stopRecording: () => recordingController.current?.abort(),
+    }));
+
+    return (
+      <div style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}>
+        <img
+          alt=""
+          src={createSvgUri(SCENE_SVG)}
+          style={{
+            width: '100%',
+            height: '100%',
+            objectFit: 'cover',
+            transform: `scale(${1 + zoom * 3})`,
+            filter: isTorchOn ? 'brightness(1.25)' : undefined,
+          }}
+        />
+      </div>
+    );
+  }
+
+  return {
+    getPermission: () => Promise.resolve(permission),
+    requestPermission() {
+      if (permission === 'requestable') {
+        permission = 'granted';
+      }
+      return Promise.resolve(permission);
+    },
+    openSettings() {
+      permission = 'granted';
+      // react-native-web reports this event as a return to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+      return Promise.resolve();
+    },
+    Preview,
+  };
+}

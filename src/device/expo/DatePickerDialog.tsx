@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
+
+import type { PlainDate } from '../../domain/entities';
+import type { DatePickerProps } from '../datePicker';
+
+interface DatePickerDialogProps extends DatePickerProps {
+  selectedDate: PlainDate;
+  children: ReactNode;
+}
+
+/** Adds a title and the Clear, Cancel and Confirm buttons to a picker that has none. */
+export function DatePickerDialog({
+  title,
+  labels,
+  selectedDate,
+  onConfirm,
+  onCancel,
+  children,
+}: DatePickerDialogProps) {
+  const { colors } = useTheme();
+
+  return (
+    <Portal>
+      <Dialog
+        visible
+        onDismiss={onCancel}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        <ScrollView bounces={false}>{children}</ScrollView>
+        <Dialog.Actions style={styles.actions}>
+          <Button
+            style={styles.clearButton}
+            contentStyle={styles.button}
+            onPress={() => onConfirm(null)}
+          >
+            {labels.clear}
+          </Button>
+          <Button contentStyle={styles.button} onPress={onCancel}>
+            {labels.cancel}
+          </Button>
+          <Button contentStyle={styles.button} onPress={() => onConfirm(selectedDate)}>
+            {labels.confirm}
+          </Button>
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The iOS calendar needs 320 points, which the default margins would not leave on a small phone.
+  dialog: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 352,
+    maxHeight: '95%',
+    marginHorizontal: 0,
+    borderRadius: 20,
+  },
+  title: { marginHorizontal: 16, fontSize: 18 },
+  actions: { flexWrap: 'wrap', paddingHorizontal: 8, paddingBottom: 8 },
+  clearButton: { marginRight: 'auto' },
+  button: { minHeight: 48 },
+});
