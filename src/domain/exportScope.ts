@@ -1,0 +1,2 @@
+export type ExportScope =
+  { kind: 'building'; buildingId: string } | { kind: 'project'; projectId: string };

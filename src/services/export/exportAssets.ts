@@ -1,0 +1,33 @@
+import { getAssetCsvData } from '../../database/export/assetCsvQueries';
+import type { OutgoingFile } from '../../device/documents';
+import { writeAssetsCsv } from '../../domain/csv/writeAssetsCsv';
+import type { ExportScope } from '../../domain/exportScope';
+import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames';
+import type { ExportDelimiter } from '../../domain/settings';
+import { runSteps } from '../runSteps';
+import type { DatabaseContext, StorageContext } from '../serviceContext';
+import { type CsvFile, writeCsvFile } from './writeCsvFile';
+
+export interface ExportAssetsInput {
+  scope: ExportScope;
+  delimiter: ExportDelimiter;
+}
+
+export async function createAssetsCsv(
+  { database, getNow }: DatabaseContext,
+  { scope, delimiter }: ExportAssetsInput,
+): Promise<CsvFile> {
+  const { scopeName, ...data } = await database.read((reader) => getAssetCsvData(reader, scope));
+  return {
+    fileName: `assets_${createSafeFileName(scopeName)}_${formatFileTimestamp(getNow())}.csv`,
+    text: await runSteps(writeAssetsCsv({ ...data, delimiter })),
+  };
+}
+
+/** Writes the asset list into the export directory, ready to share or save. */
+export async function exportAssets(
+  context: StorageContext,
+  input: ExportAssetsInput,
+): Promise<OutgoingFile> {
+  return writeCsvFile(context, await createAssetsCsv(context, input));
+}

@@ -1,0 +1,24 @@
+import type { Steps } from '../domain/steps';
+
+const MAX_BLOCKING_MILLISECONDS = 40;
+
+/** Receives the completed fraction, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Runs steps to completion, and returns to the event loop whenever its time budget is spent. */
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  onProgress?: ProgressListener,
+): Promise<Result> {
+  let startTime = performance.now();
+  let step = steps.next();
+  while (!step.done) {
+    if (performance.now() - startTime > MAX_BLOCKING_MILLISECONDS) {
+      onProgress?.(step.value);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      startTime = performance.now();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}
