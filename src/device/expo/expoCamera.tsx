@@ -90,6 +90,8 @@ function Preview({ ref, mode, isTorchOn, zoom, onReady, onError }: CameraPreview
       mode={isStarted && mode === 'video' ? 'video' : 'picture'}
       videoQuality="720p"
       videoBitrate={VIDEO_BITS_PER_SECOND}
+      // The app is locked to portrait, and a photo taken sideways must still be upright.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       zoom={zoom}
       // Unmounting during the shutter animation leaves the Android window white.

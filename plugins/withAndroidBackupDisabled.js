@@ -1,0 +1,42 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const path = require('node:path');
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+const RESOURCE_NAME = 'data_extraction_rules';
+
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+function withRulesFile(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(directory, { recursive: true });
+      await writeFile(path.join(directory, `${RESOURCE_NAME}.xml`), RULES_XML);
+      return modConfig;
+    },
+  ]);
+}
+
+/** From Android 12, `allowBackup: false` no longer prevents a transfer to another device. */
+module.exports = function withAndroidBackupDisabled(config) {
+  return withAndroidManifest(withRulesFile(config), (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    return modConfig;
+  });
+};
