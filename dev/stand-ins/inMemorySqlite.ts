@@ -18,7 +18,7 @@ function readRows<Row>(database: Database, sql: string, parameters?: SqlValue[])
   }
 }
 
-function createConnection(database: Database): SqlConnection {
+function createConnection(getDatabase: () => Database): SqlConnection {
   let isClosed = false;
 
   async function runOperation<Result>(operation: () => Result): Promise<Result> {
@@ -29,9 +29,9 @@ function createConnection(database: Database): SqlConnection {
   }
 
   return {
-    execute: (sql) => runOperation(() => void database.exec(sql)),
-    run: (sql, parameters = []) => runOperation(() => void database.run(sql, parameters)),
-    getAll: (sql, parameters) => runOperation(() => readRows(database, sql, parameters)),
+    execute: (sql) => runOperation(() => void getDatabase().exec(sql)),
+    run: (sql, parameters = []) => runOperation(() => void getDatabase().run(sql, parameters)),
+    getAll: (sql, parameters) => runOperation(() => readRows(getDatabase(), sql, parameters)),
     close: () =>
       runOperation(() => {
         isClosed = true;
@@ -39,9 +39,16 @@ function createConnection(database: Database): SqlConnection {
   };
 }
 
-/** SQLite on sql.js. Like a file, the data outlives a connection until deleteDatabase. */
+/** SQLite on sql.js. Like a file, the data is shared by connections until deleteDatabase. */
 export function createInMemorySqlite(): SqliteAdapter {
   let database: Database | null = null;
+
+  function getDatabase(): Database {
+    if (database === null) {
+      throw new Error('The SQLite database has been deleted');
+    }
+    return database;
+  }
 
   return {
     async openConnection() {
@@ -50,7 +57,7 @@ export function createInMemorySqlite(): SqliteAdapter {
       const previousDatabase = database;
       database = new sqlJs.Database(previousDatabase?.export());
       previousDatabase?.close();
-      return createConnection(database);
+      return createConnection(getDatabase);
     },
     deleteDatabase() {
       database?.close();

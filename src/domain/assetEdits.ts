@@ -47,3 +47,9 @@ export function applyManualEdit(asset: Asset, edit: Partial<AssetDetails>, now: 
     updatedAt: now,
   };
 }
+
+export function getAssetDetails(asset: Asset): AssetDetails {
+  const fieldNames = Object.keys(EMPTY_ASSET_DETAILS) as (keyof AssetDetails)[];
+  const entries = fieldNames.map((fieldName) => [fieldName, asset[fieldName]]);
+  return Object.fromEntries(entries) as AssetDetails;
+}

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { PlainDate } from './entities';
 import { formatPlainDate, parsePlainDate } from './plainDate';
@@ -42,4 +43,9 @@ export function getMaintenanceGroup(
 /** Returns whole months, so 0 for an asset that is overdue by less than one. */
 export function calculateMonthsOverdue(nextDueDate: PlainDate, today: PlainDate): number {
   return differenceInMonths(parsePlainDate(today), parsePlainDate(nextDueDate));
+}
+
+/** Returns the first day of the month that is monthOffset months after today's. */
+export function getMonthStart(today: PlainDate, monthOffset: number): PlainDate {
+  return formatPlainDate(addMonths(startOfMonth(parsePlainDate(today)), monthOffset));
 }

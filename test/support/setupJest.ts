@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 // @exodus/bytes relies on Node's decoder when it runs in Node, and Expo's preset replaces that global.
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true });
@@ -28,3 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 80 }),
   };
 });
+
+// React Native's mock never calls back, and the dropdown opens only after this measurement.
+jest
+  .spyOn(View.prototype, 'measureInWindow')
+  .mockImplementation((callback) => callback(0, 0, 358, 50));

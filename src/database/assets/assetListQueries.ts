@@ -3,21 +3,11 @@ import type { AssetFilter } from '../../domain/assetFilter';
 import type { Asset } from '../../domain/entities';
 import { createMatchKey, createSearchTerms } from '../../domain/textKeys';
 import type { Reader } from '../database';
+import { createPage, type Page, type PageRange, type PageRow } from '../paging';
 
 export interface AssetListItem extends Pick<Asset, 'id' | 'code' | 'name' | 'status' | 'roomId'> {
   roomName: string | null;
   evidenceCount: number;
-}
-
-export interface PageRange {
-  offset: number;
-  limit: number;
-}
-
-export interface Page<Item> {
-  items: Item[];
-  /** The number of items on all pages. */
-  totalCount: number;
 }
 
 export interface AdjacentAssetIds {
@@ -45,14 +35,14 @@ function createCondition(filter: AssetFilter): { condition: string; parameters: 
   };
 }
 
-/** Sorted naturally by code. totalCount is 0 when the range contains no asset. */
+/** Sorted naturally by code. */
 export async function getAssetPage(
   reader: Reader,
   filter: AssetFilter,
   { offset, limit }: PageRange,
 ): Promise<Page<AssetListItem>> {
   const { condition, parameters } = createCondition(filter);
-  const rows = await reader.getAll<AssetListItem & { totalCount: number }>(
+  const rows = await reader.getAll<PageRow<AssetListItem>>(
     `SELECT id, code, name, status, roomId,
       (SELECT name FROM rooms WHERE rooms.id = assets.roomId) AS roomName,
       (SELECT count(*) FROM evidenceLinks WHERE assetId = assets.id) AS evidenceCount,
@@ -60,10 +50,7 @@ export async function getAssetPage(
     FROM assets WHERE ${condition} ORDER BY sortKey LIMIT ? OFFSET ?`,
     [...parameters, ...parameters, limit, offset],
   );
-  return {
-    items: rows.map(({ totalCount, ...item }) => item),
-    totalCount: rows[0]?.totalCount ?? 0,
-  };
+  return createPage(rows);
 }
 
 export async function listAssetIds(reader: Reader, filter: AssetFilter): Promise<string[]> {
@@ -110,4 +97,16 @@ export async function listDistinctValues(
     valuesByKey.set(key, valuesByKey.get(key) ?? text);
   }
   return [...valuesByKey.values()];
+}
+
+export async function listCodesWithPrefix(
+  reader: Reader,
+  buildingId: string,
+  prefix: string,
+): Promise<string[]> {
+  const rows = await reader.getAll<{ codeKey: string }>(
+    'SELECT codeKey FROM assets WHERE buildingId = ? AND instr(codeKey, ?) = 1',
+    [buildingId, createMatchKey(prefix)],
+  );
+  return rows.map((row) => row.codeKey);
 }

@@ -69,9 +69,11 @@ CREATE TABLE assets (
 );
 CREATE UNIQUE INDEX assetsByCodeKey ON assets (buildingId, codeKey);
 CREATE INDEX assetsBySortKey ON assets (buildingId, sortKey);
-CREATE INDEX assetsByDueDate ON assets (buildingId, nextDueDate, status);
+CREATE INDEX assetsByDueDate ON assets (buildingId, nextDueDate, sortKey, status);
 CREATE INDEX assetsByStatus ON assets (buildingId, status);
 CREATE INDEX assetsByRoom ON assets (roomId, status);
+CREATE INDEX assetsByConfirmation ON assets (buildingId, statusConfirmedAt)
+  WHERE statusConfirmedAt IS NOT NULL;
 
 -- No cascade from rooms: the code that deletes these rows must also delete their files.
 CREATE TABLE evidence (

@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import type { ColorName } from '../../theme/colors';
+import type { IconName } from '../../theme/icons';
+import { useColors } from '../../theme/themedStyles';
+
+interface AppIconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the surrounding control or text carries the accessibility label. */
+export function AppIcon({ name, size = 24, color = 'primary' }: AppIconProps) {
+  const colors = useColors();
+  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import type { IconName } from '../../theme/icons';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { createThemedStyles, useColors } from '../../theme/themedStyles';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Touchable } from './Touchable';
+
+export interface PickerFieldProps {
+  label: string;
+  /** Null shows the label inside the field. */
+  valueText: string | null;
+  onPress: () => void;
+  icon?: IconName;
+  errorText?: string;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+  /** Shows valueText in the placeholder colour. */
+  isMuted?: boolean;
+  /** The colour behind the field, which the floating label uses to interrupt the outline. */
+  surfaceColor?: ColorName;
+}
+
+/** Looks like a TextField and opens a picker. */
+export function PickerField({
+  label,
+  valueText,
+  onPress,
+  icon = 'chevron-down',
+  errorText,
+  isLabelHidden = false,
+  isMuted = valueText === null,
+  surfaceColor = 'background',
+}: PickerFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+
+  return (
+    <View style={!isLabelHidden && styles.labelSpace}>
+      <Touchable
+        role="combobox"
+        aria-label={label}
+        aria-valuetext={valueText ?? undefined}
+        onPress={onPress}
+        style={[styles.field, errorText !== undefined && styles.invalid]}
+      >
+        <AppText
+          color={isMuted ? 'secondaryText' : 'text'}
+          numberOfLines={2}
+          style={layoutStyles.fill}
+        >
+          {valueText ?? label}
+        </AppText>
+        <AppIcon name={icon} size={20} color="secondaryText" />
+        {valueText !== null && !isLabelHidden && (
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            style={[styles.label, { backgroundColor: colors[surfaceColor] }]}
+          >
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+      <FieldError text={errorText} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  labelSpace: { paddingTop: 6 },
+  field: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: 15,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.inputOutline,
+    borderRadius: RADIUS.card,
+  },
+  invalid: { borderColor: colors.error, borderWidth: 2 },
+  label: { position: 'absolute', top: -9, left: 10, paddingHorizontal: SPACING.xs },
+}));

@@ -1,0 +1,101 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { createThemedStyles, useColors } from '../../theme/themedStyles';
+import { AppText } from '../common/AppText';
+
+interface AppDialogProps {
+  title: string;
+  /** Called for Android Back and a tap outside the dialog. */
+  onDismiss: () => void;
+  /** False keeps typed text safe from a stray tap outside the dialog. */
+  isDismissedByBackdrop?: boolean;
+  /** Text AppButton elements, with the confirming one last. */
+  actions: ReactNode;
+  /** False when the children contain their own list. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Visible while mounted. Its children render in a portal, outside the navigation context. */
+export function AppDialog({
+  title,
+  onDismiss,
+  isDismissedByBackdrop = true,
+  actions,
+  isScrollable = true,
+  children,
+}: AppDialogProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const colors = useColors();
+  const theme = useTheme();
+  // Paper's text inputs take their fill and the gap behind their label from the background colour.
+  const dialogTheme = useMemo(
+    () => ({ ...theme, colors: { ...theme.colors, background: colors.dialog } }),
+    [theme, colors],
+  );
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={layoutStyles.fill}>
+          <Modal
+            visible
+            dismissable={isDismissedByBackdrop}
+            dismissableBackButton
+            overlayAccessibilityLabel={t('common.close')}
+            onDismiss={onDismiss}
+            style={styles.overlay}
+            contentContainerStyle={styles.dialog}
+          >
+            <View role="dialog" aria-label={title} testID="dialog" style={layoutStyles.shrink}>
+              <AppText role="heading" variant="header" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+              <ThemeProvider theme={dialogTheme}>
+                {isScrollable ? (
+                  <ScrollView
+                    contentContainerStyle={styles.content}
+                    keyboardShouldPersistTaps="handled"
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  children
+                )}
+              </ThemeProvider>
+              <View style={styles.actions}>{actions}</View>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { padding: SPACING.lg, alignItems: 'center' },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    maxHeight: '100%',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.dialog,
+  },
+  title: { margin: SPACING.xl, marginBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 32,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+}));

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import { ConfirmDialog } from './ConfirmDialog';
+
+export function DiscardChangesDialog({ guard }: { guard: LeaveGuard }) {
+  const { t } = useTranslation();
+  if (!guard.isConfirming) {
+    return null;
+  }
+  return (
+    <ConfirmDialog
+      title={t('discardChanges.title')}
+      message={t('discardChanges.message')}
+      confirmLabel={t('discardChanges.discard')}
+      cancelLabel={t('discardChanges.keepEditing')}
+      isDestructive
+      onConfirm={guard.confirmLeave}
+      onCancel={guard.cancelLeave}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function AssetEvidenceSection(_props: { buildingId: string; assetId: string }) {
+  return null;
+}

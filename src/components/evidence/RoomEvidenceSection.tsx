@@ -1,0 +1,3 @@
+export function RoomEvidenceSection(_props: { buildingId: string; roomId: string }) {
+  return null;
+}

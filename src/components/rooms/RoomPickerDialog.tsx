@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRooms } from '../../hooks/rooms/useRooms';
+import { formatFloor } from '../../i18n/labels';
+import { AppButton } from '../common/AppButton';
+import { OptionPickerDialog, type PickerOption } from '../dialogs/OptionPickerDialog';
+import { RoomFormDialog } from './RoomFormDialog';
+
+interface RoomPickerDialogProps {
+  title: string;
+  buildingId: string;
+  selectedRoomId?: string | null;
+  excludedRoomId?: string;
+  offersNoRoom?: boolean;
+  offersNewRoom?: boolean;
+  /** roomId is null only for the option that offersNoRoom adds. */
+  onSelect: (roomId: string | null) => void;
+  onDismiss: () => void;
+}
+
+export function RoomPickerDialog({
+  title,
+  buildingId,
+  selectedRoomId,
+  excludedRoomId,
+  offersNoRoom = false,
+  offersNewRoom = false,
+  onSelect,
+  onDismiss,
+}: RoomPickerDialogProps) {
+  const { t } = useTranslation();
+  const { data: rooms, error } = useRooms(buildingId);
+  const [isCreatingRoom, setIsCreatingRoom] = useState(false);
+
+  if (isCreatingRoom) {
+    return <RoomFormDialog buildingId={buildingId} onSaved={onSelect} onDismiss={onDismiss} />;
+  }
+  if (rooms === undefined && error === null) {
+    return null;
+  }
+
+  const options: PickerOption<string | null>[] = (rooms ?? [])
+    .filter((room) => room.id !== excludedRoomId)
+    .map(({ id, name, floor }) => ({
+      value: id,
+      label: name,
+      description: floor === null ? undefined : formatFloor(t, floor),
+    }));
+  const noRoomOption = { value: null, label: t('common.noRoom') };
+
+  return (
+    <OptionPickerDialog
+      title={title}
+      options={offersNoRoom && error === null ? [noRoomOption, ...options] : options}
+      selectedValue={selectedRoomId}
+      emptyText={error === null ? t('rooms.noOtherRooms') : t('errors.loadFailed')}
+      extraAction={
+        offersNewRoom && (
+          <AppButton
+            variant="text"
+            icon="plus"
+            label={t('rooms.newTitle')}
+            onPress={() => setIsCreatingRoom(true)}
+          />
+        )
+      }
+      onSelect={onSelect}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
+
+import type { AssetFilter } from '../../domain/assetFilter';
+import {
+  type AssetCriteria,
+  removeAssetList,
+  toggleSelectedAsset,
+  updateAssetList,
+  useAssetListStore,
+} from '../../store/useAssetListStore';
+import { useAssetIdReader, useAssetPages } from './useAssets';
+
+/** The filter, rows and selection of the current screen's asset list. */
+export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  const criteria = useAssetListStore((lists) => lists[routeKey]?.criteria);
+  const selectedIds = useAssetListStore((lists) => lists[routeKey]?.selectedIds);
+  useEffect(() => () => removeAssetList(routeKey), [routeKey]);
+
+  const filter = useMemo<AssetFilter>(
+    () => ({ buildingId, status, roomId, ...criteria }),
+    [buildingId, status, roomId, criteria],
+  );
+  const readAssetIds = useAssetIdReader(filter);
+
+  const endSelection = () => updateAssetList(routeKey, { selectedIds: undefined });
+  // In selection mode, Back ends the selection and keeps the screen open.
+  usePreventRemove(selectedIds !== undefined, endSelection);
+
+  return {
+    filter,
+    query: useAssetPages(filter),
+    updateCriteria: (changes: AssetCriteria) =>
+      updateAssetList(routeKey, { criteria: { ...criteria, ...changes } }),
+    openAsset: useCallback(
+      (assetId: string) => navigation.navigate('AssetDetail', { assetId, filter }),
+      [navigation, filter],
+    ),
+    selectedIds,
+    toggleAsset: useCallback(
+      (assetId: string) => toggleSelectedAsset(routeKey, assetId),
+      [routeKey],
+    ),
+    selectNone: () => updateAssetList(routeKey, { selectedIds: new Set() }),
+    selectAll: async () =>
+      updateAssetList(routeKey, { selectedIds: new Set(await readAssetIds()) }),
+    endSelection,
+  };
+}
+
+export type AssetList = ReturnType<typeof useAssetList>;

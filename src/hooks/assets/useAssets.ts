@@ -1,0 +1,63 @@
+import {
+  getAdjacentAssetIds,
+  getAssetPage,
+  listAssetIds,
+  listCodesWithPrefix,
+  listDistinctValues,
+} from '../../database/assets/assetListQueries';
+import { getAsset } from '../../database/assets/assetRepository';
+import { SUGGESTED_CODE_PREFIX, suggestAssetCode } from '../../domain/assetCode';
+import type { AssetFilter } from '../../domain/assetFilter';
+import { deleteAsset } from '../../services/assets/deleteAsset';
+import { saveAsset } from '../../services/assets/saveAsset';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+import { usePagedQuery } from '../usePagedQuery';
+import { useServiceContext } from '../useSession';
+import { useWriteAction } from '../useWriteAction';
+
+export const ASSET_PAGES_KEY = 'assetPages';
+
+export function useAssetPages(filter: AssetFilter) {
+  return usePagedQuery([ASSET_PAGES_KEY, filter], (reader, range) =>
+    getAssetPage(reader, filter, range),
+  );
+}
+
+/** Returns a function that reads the ids of all matching assets, beyond the loaded pages. */
+export function useAssetIdReader(filter: AssetFilter): () => Promise<string[]> {
+  const { database } = useServiceContext();
+  return () => database.read((reader) => listAssetIds(reader, filter));
+}
+
+/** The neighbours come from filter, or without one from the asset's building. */
+export function useAssetWithNeighbours(assetId: string, filter?: AssetFilter) {
+  return useDatabaseQuery(
+    ['assetWithNeighbours', assetId, filter],
+    async (reader) => {
+      const asset = await getAsset(reader, assetId);
+      const listFilter = filter ?? { buildingId: asset.buildingId };
+      return { asset, ...(await getAdjacentAssetIds(reader, listFilter, assetId)) };
+    },
+    { keepsPreviousData: true },
+  );
+}
+
+export function useDistinctValues(buildingId: string, field: 'type' | 'brand') {
+  return useDatabaseQuery(['distinctValues', buildingId, field], (reader) =>
+    listDistinctValues(reader, buildingId, field),
+  );
+}
+
+export function useSuggestedCode(buildingId: string) {
+  return useDatabaseQuery(['suggestedCode', buildingId], async (reader) =>
+    suggestAssetCode(await listCodesWithPrefix(reader, buildingId, SUGGESTED_CODE_PREFIX)),
+  );
+}
+
+export function useSaveAsset() {
+  return useWriteAction(saveAsset, 'duplicateCode');
+}
+
+export function useDeleteAsset() {
+  return useWriteAction(deleteAsset);
+}

@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type DomainErrorCode, hasErrorCode } from '../domain/errors';
+import { formatWriteError } from '../i18n/labels';
+import type { ServiceContext } from '../services/serviceContext';
+import { showSnackbar } from '../store/useSnackbarStore';
+import { useServiceContext } from './useSession';
+
+export type WriteOutcome<Result> = { isOk: true; result: Result } | { isOk: false; error: unknown };
+
+/**
+ * Binds a service that writes. The returned function never rejects: it refreshes every query,
+ * and shows a failure in the snackbar unless the caller displays it (inlineErrorCode).
+ */
+export function useWriteAction<Input, Result>(
+  service: (context: ServiceContext, input: Input) => Promise<Result>,
+  inlineErrorCode?: DomainErrorCode,
+): (input: Input) => Promise<WriteOutcome<Result>> {
+  const context = useServiceContext();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation();
+
+  return useCallback(
+    async (input) => {
+      try {
+        return { isOk: true, result: await service(context, input) };
+      } catch (error) {
+        if (inlineErrorCode === undefined || !hasErrorCode(error, inlineErrorCode)) {
+          showSnackbar({ text: formatWriteError(t, error), isError: true });
+        }
+        return { isOk: false, error };
+      } finally {
+        void queryClient.invalidateQueries();
+      }
+    },
+    [service, inlineErrorCode, context, queryClient, t],
+  );
+}

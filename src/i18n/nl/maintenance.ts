@@ -1,0 +1,25 @@
+export default {
+  title: 'Onderhoud',
+  indicative: 'Alleen indicatief. Dit overzicht vervangt geen formele inspectie.',
+  tile: { overdue: 'Te laat', dueSoon: '90 dagen', later: 'Later', unknown: 'Onbekend' },
+  group: {
+    overdue: 'Achterstallig',
+    dueSoon: 'Binnen 90 dagen',
+    later: 'Later',
+    unknown: 'Onbekend',
+  },
+  forecast: 'Onderhoud in de komende 12 maanden',
+  hideAbsent: 'Verberg niet aangetroffen en n.v.t.',
+  nextDue: 'Onderhoud op {{date}}',
+  underOneMonth: '< 1 maand',
+  monthCount_one: '{{count, number}} maand',
+  monthCount_other: '{{count, number}} maanden',
+  missingBoth: 'Interval en laatste onderhoud ontbreken',
+  missingInterval: 'Onderhoudsinterval ontbreekt',
+  missingDate: 'Datum laatste onderhoud ontbreekt',
+  emptyTitle: 'Nog niets te plannen',
+  emptyMessage:
+    'Installaties met een interval en een laatste onderhoudsdatum krijgen hier een datum.',
+  emptyGroupTitle: 'Niets in deze groep',
+  emptyGroupMessage: 'Geen installatie voldoet aan deze selectie.',
+};

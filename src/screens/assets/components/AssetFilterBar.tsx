@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { FilterChip } from '../../../components/common/FilterChip';
+import { SearchField } from '../../../components/common/SearchField';
+import { OptionPickerDialog } from '../../../components/dialogs/OptionPickerDialog';
+import { RoomPickerDialog } from '../../../components/rooms/RoomPickerDialog';
+import { ASSET_STATUSES } from '../../../domain/entities';
+import type { AssetList } from '../../../hooks/assets/useAssetList';
+import { useRoom } from '../../../hooks/rooms/useRooms';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { AssetCriteria } from '../../../store/useAssetListStore';
+import { SPACING } from '../../../theme/dimensions';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { DistinctValuePickerDialog } from './DistinctValuePickerDialog';
+
+export function AssetFilterBar({ list }: { list: AssetList }) {
+  const { buildingId, searchText = '', status, roomId, type } = list.filter;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const room = useRoom(roomId ?? null).data;
+  const [openPicker, setOpenPicker] = useState<'status' | 'room' | 'type' | null>(null);
+  const matchCount = list.query.data?.totalCount ?? 0;
+
+  const closePicker = () => setOpenPicker(null);
+  function applyCriteria(changes: AssetCriteria) {
+    closePicker();
+    list.updateCriteria(changes);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        placeholder={t('assets.searchPlaceholder')}
+        value={searchText}
+        onChangeText={(text) => list.updateCriteria({ searchText: text })}
+      />
+      <View style={layoutStyles.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={layoutStyles.row}
+        >
+          <FilterChip
+            label={t('fields.status')}
+            valueText={status && t(`status.${status}`)}
+            onPress={() => setOpenPicker('status')}
+            onClear={() => applyCriteria({ status: undefined })}
+          />
+          <FilterChip
+            label={t('fields.room')}
+            valueText={roomId === null ? t('common.noRoom') : room?.name}
+            onPress={() => setOpenPicker('room')}
+            onClear={() => applyCriteria({ roomId: undefined })}
+          />
+          <FilterChip
+            label={t('fields.type')}
+            valueText={type}
+            onPress={() => setOpenPicker('type')}
+            onClear={() => applyCriteria({ type: undefined })}
+          />
+        </ScrollView>
+        <AppText
+          variant="secondary"
+          aria-live="polite"
+          aria-label={t('common.assetCount', { count: matchCount })}
+        >
+          {formatNumber(matchCount)}
+        </AppText>
+      </View>
+
+      {openPicker === 'status' && (
+        <OptionPickerDialog
+          title={t('fields.status')}
+          options={ASSET_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+          selectedValue={status}
+          onSelect={(value) => applyCriteria({ status: value })}
+          onDismiss={closePicker}
+        />
+      )}
+      {openPicker === 'room' && (
+        <RoomPickerDialog
+          title={t('fields.room')}
+          buildingId={buildingId}
+          selectedRoomId={roomId}
+          offersNoRoom
+          onSelect={(value) => applyCriteria({ roomId: value })}
+          onDismiss={closePicker}
+        />
+      )}
+      {openPicker === 'type' && (
+        <DistinctValuePickerDialog
+          buildingId={buildingId}
+          field="type"
+          selectedValue={type}
+          onSelect={(value) => applyCriteria({ type: value })}
+          onDismiss={closePicker}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type AssetRowProps, getRowPressProps } from '../../../components/assets/assetRowProps';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { CheckboxIcon } from '../../../components/common/CheckboxIcon';
+import { IconLabel } from '../../../components/common/IconLabel';
+import { StatusChip } from '../../../components/common/StatusChip';
+import { SPACING } from '../../../theme/dimensions';
+import { layoutStyles } from '../../../theme/layoutStyles';
+
+export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
+  const { asset, isSelected } = props;
+  const { t } = useTranslation();
+  const roomName = asset.roomName ?? t('common.noRoom');
+  const evidenceLabel = t('common.evidenceCount', { count: asset.evidenceCount });
+
+  return (
+    <Card
+      {...getRowPressProps(props)}
+      aria-label={[
+        asset.code,
+        asset.name,
+        t(`status.${asset.status}`),
+        roomName,
+        evidenceLabel,
+      ].join(', ')}
+      isSelected={isSelected}
+      style={styles.card}
+    >
+      {isSelected !== undefined && <CheckboxIcon isChecked={isSelected} />}
+      <View style={layoutStyles.fill}>
+        <View style={layoutStyles.spacedRow}>
+          <AppText
+            variant="code"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={layoutStyles.shrink}
+          >
+            {asset.code}
+          </AppText>
+          <StatusChip status={asset.status} />
+        </View>
+        <AppText variant="title" numberOfLines={2}>
+          {asset.name}
+        </AppText>
+        <View style={layoutStyles.spacedRow}>
+          <IconLabel icon="door" text={roomName} />
+          <View>
+            <IconLabel icon="camera-outline" text={String(asset.evidenceCount)} />
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+});

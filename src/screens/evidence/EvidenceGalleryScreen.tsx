@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function EvidenceGalleryScreen() {
+  return <Screen title="EvidenceGallery">{null}</Screen>;
+}

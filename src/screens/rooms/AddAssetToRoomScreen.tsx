@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function AddAssetToRoomScreen() {
+  return <Screen title="AddAssetToRoom">{null}</Screen>;
+}

@@ -1,0 +1,28 @@
+import {
+  deleteRoomRows,
+  moveRoomAssets,
+  moveRoomCaptures,
+} from '../../database/rooms/roomRepository';
+import type { DatabaseContext } from '../serviceContext';
+import { writeToBuilding } from '../writeToBuilding';
+
+export interface MergeRoomsInput {
+  buildingId: string;
+  sourceRoomId: string;
+  targetRoomId: string;
+}
+
+/** Moves the source room's assets and evidence to the target room, then deletes the source room. */
+export async function mergeRooms(
+  context: DatabaseContext,
+  { buildingId, sourceRoomId, targetRoomId }: MergeRoomsInput,
+): Promise<void> {
+  if (sourceRoomId === targetRoomId) {
+    throw new Error(`sourceRoomId and targetRoomId are both ${sourceRoomId}`);
+  }
+  await writeToBuilding(context, buildingId, async (transaction, now) => {
+    await moveRoomAssets(transaction, sourceRoomId, targetRoomId, now);
+    await moveRoomCaptures(transaction, sourceRoomId, targetRoomId);
+    await deleteRoomRows(transaction, [sourceRoomId]);
+  });
+}

@@ -1,0 +1,41 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+type Element = Parameters<typeof fireEvent.press>[0];
+
+async function pressElement(element: Element) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
+export async function pressText(text: Name) {
+  await pressElement(await screen.findByText(text));
+}
+
+export async function pressButton(name: Name) {
+  await pressRole('button', name);
+}
+
+export async function pressRole(role: string, name: Name) {
+  await pressElement(await screen.findByRole(role, { name }));
+}
+
+export async function pressInDialog(text: Name) {
+  await pressElement(await within(await screen.findByTestId('dialog')).findByText(text));
+}
+
+/** Replaces the text of the input with the given accessibility label. */
+export async function typeText(label: Name, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent.changeText(input, text);
+  });
+}
+
+/** Opens the DropdownField with the given label and picks an option. */
+export async function chooseOption(fieldLabel: Name, optionLabel: Name) {
+  await pressRole('combobox', fieldLabel);
+  const list = await screen.findByLabelText(/ flatlist$/, { includeHiddenElements: true });
+  await pressElement(within(list).getByText(optionLabel, { includeHiddenElements: true }));
+}
