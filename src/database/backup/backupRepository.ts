@@ -1,0 +1,68 @@
+import type { BuildingRows } from '../../domain/backup/backupFormat';
+import type { Building, EvidenceDraft, Project } from '../../domain/entities';
+import { insertAssets } from '../assets/assetRepository';
+import { insertBuildings } from '../buildings/buildingRepository';
+import { insertRows } from '../bulkWrite';
+import type { Reader, Transaction } from '../database';
+import { insertEvidence, insertEvidenceLinks } from '../evidence/evidenceTable';
+import { getBuildingSurvey } from '../handover/surveyQueries';
+import { insertImportRuns, listImportRuns } from '../import-runs/importRunRepository';
+import { insertRooms } from '../rooms/roomRepository';
+import { JSON_LIST } from '../sqlFragments';
+
+const DRAFT_TABLE = {
+  tableName: 'evidenceDrafts',
+  columns: [
+    'id',
+    'roomId',
+    'assetId',
+    'kind',
+    'filePath',
+    'thumbPath',
+    'durationSec',
+    'capturedAt',
+  ] as const,
+  createRow: (draft: EvidenceDraft) => draft,
+};
+
+/** In creation order. */
+export function listProjects(reader: Reader): Promise<Project[]> {
+  return reader.getAll('SELECT * FROM projects ORDER BY rowid');
+}
+
+export async function getBuildingRows(reader: Reader, building: Building): Promise<BuildingRows> {
+  const survey = await getBuildingSurvey(reader, building);
+  const drafts = await reader.getAll<EvidenceDraft>(
+    `SELECT * FROM evidenceDrafts
+    WHERE roomId IN (SELECT id FROM rooms WHERE buildingId = ?) ORDER BY rowid`,
+    [building.id],
+  );
+  // Oldest first, so that inserting them again keeps the order of runs with equal time stamps.
+  const importRuns = (await listImportRuns(reader, building.id)).reverse();
+  return { ...survey, drafts, importRuns };
+}
+
+/** Tells whether evidence or a draft has one of captureIds, and so owns the files of that id. */
+export async function hasAnyCapture(reader: Reader, captureIds: string[]): Promise<boolean> {
+  const idList = JSON.stringify(captureIds);
+  const rows = await reader.getAll(
+    `SELECT id FROM evidence WHERE id IN ${JSON_LIST}
+    UNION ALL SELECT id FROM evidenceDrafts WHERE id IN ${JSON_LIST} LIMIT 1`,
+    [idList, idList],
+  );
+  return rows.length > 0;
+}
+
+/** The building's project must exist. */
+export async function insertBuildingRows(
+  transaction: Transaction,
+  rows: BuildingRows,
+): Promise<void> {
+  await insertBuildings(transaction, [rows.building]);
+  await insertRooms(transaction, rows.rooms);
+  await insertAssets(transaction, rows.assets);
+  await insertEvidence(transaction, rows.evidence);
+  await insertEvidenceLinks(transaction, rows.links);
+  await insertRows(transaction, DRAFT_TABLE, rows.drafts);
+  await insertImportRuns(transaction, rows.importRuns);
+}

@@ -1,0 +1,82 @@
+import { getSurvey } from '../../database/handover/surveyQueries';
+import type { OutgoingFile } from '../../device/documents';
+import type { ExportScope } from '../../domain/exportScope';
+import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames';
+import type { Survey } from '../../domain/handover/survey';
+import { formatPlainDate } from '../../domain/plainDate';
+import { listLocatedEvidence } from '../../domain/report/reportContent';
+import type { Language } from '../../domain/settings';
+import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
+import { assertNotAborted, createStepOptions, type TaskOptions } from '../archive/progressTracker';
+import { runSteps } from '../runSteps';
+import type { ServiceContext, StorageContext } from '../serviceContext';
+import { loadReportPhotos } from './loadReportPhotos';
+import { renderReport } from './report/renderReport';
+
+const PHOTO_PROGRESS_SHARE = 0.7;
+
+export type ReportContext = StorageContext & {
+  images: Pick<ServiceContext['images'], 'resizeImage'>;
+  documents: Pick<ServiceContext['documents'], 'printToPdf'>;
+};
+
+export interface ReportInput {
+  scope: ExportScope;
+  language: Language;
+}
+
+export interface HandoverFile extends OutgoingFile {
+  /** The photos and videos that are left out because their file is missing or unreadable. */
+  missingFileCount: number;
+}
+
+/** `<prefix>_<building or project>_<yyyyMMdd-HHmm>` */
+export function createHandoverBaseName(prefix: string, survey: Survey, now: Date): string {
+  return [prefix, createSafeFileName(survey.scopeName), formatFileTimestamp(now)].join('_');
+}
+
+/** Prints the report to targetUri, and returns the number of unreadable photos and videos. */
+export async function printReport(
+  context: ReportContext,
+  { survey, language, targetUri }: { survey: Survey; language: Language; targetUri: string },
+  options: TaskOptions,
+): Promise<number> {
+  const { files, documents, getNow } = context;
+  const photoOptions = createStepOptions(options, 0, PHOTO_PROGRESS_SHARE);
+  const photos = await loadReportPhotos(
+    context,
+    listLocatedEvidence(survey.buildings),
+    photoOptions,
+  );
+  options.onProgress?.(PHOTO_PROGRESS_SHARE);
+  const html = await runSteps(renderReport(survey, photos, language, formatPlainDate(getNow())));
+  assertNotAborted(options.signal);
+
+  // Printing cannot be interrupted, so an abort takes effect when it has finished.
+  const printedUri = await documents.printToPdf(html);
+  try {
+    assertNotAborted(options.signal);
+    await files.moveFile(printedUri, targetUri);
+  } catch (error) {
+    await files.deleteFile(printedUri);
+    throw error;
+  }
+  return photos.unreadable.length;
+}
+
+/** Writes the handover report into the export directory, ready to share or save. */
+export async function createReport(
+  context: ReportContext,
+  { scope, language }: ReportInput,
+  options: TaskOptions = {},
+): Promise<HandoverFile> {
+  const survey = await context.database.read((reader) => getSurvey(reader, scope));
+  const name = `${createHandoverBaseName('report', survey, context.getNow())}.pdf`;
+  const uri = context.files.getCacheUri(`${EXPORT_DIRECTORY}/${name}`);
+  const missingFileCount = await printReport(
+    context,
+    { survey, language, targetUri: uri },
+    options,
+  );
+  return { name, uri, mimeType: 'application/pdf', missingFileCount };
+}

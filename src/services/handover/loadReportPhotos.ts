@@ -1,0 +1,81 @@
+import type { FileStore } from '../../device/fileStore';
+import type { ImageAdapter, ResizeOptions } from '../../device/media';
+import { isDefect, type LocatedEvidence } from '../../domain/report/reportContent';
+import { createProgressTracker, type TaskOptions } from '../archive/progressTracker';
+
+/** In base64 characters. The HTML is one string, which is copied on its way to the web view. */
+export const IMAGE_BUDGET = 10_000_000;
+
+// Both are about 290 dpi at their printed width: half a page for a defect, a third otherwise.
+const DEFECT_SIZE: ResizeOptions = { maxLongEdge: 1000, quality: 0.6 };
+const REGULAR_SIZE: ResizeOptions = { maxLongEdge: 660, quality: 0.6 };
+
+interface ImageContext {
+  files: FileStore;
+  images: Pick<ImageAdapter, 'resizeImage'>;
+}
+
+export interface ReportPhoto extends LocatedEvidence {
+  jpegBase64: string;
+}
+
+export interface ReportPhotos {
+  /** Defects are first. A video is represented by its thumbnail. */
+  included: ReportPhoto[];
+  /** Evidence that did not fit in the budget. */
+  omitted: LocatedEvidence[];
+  /** Evidence whose file is missing or cannot be decoded. */
+  unreadable: LocatedEvidence[];
+}
+
+/** Returns null when the image cannot be decoded, which must not prevent the report. */
+async function readResizedImage({ files, images }: ImageContext, item: LocatedEvidence) {
+  const { kind, filePath, thumbPath } = item.evidence;
+  const sourceUri = files.getDocumentUri(kind === 'photo' ? filePath : thumbPath);
+  const resizedUri = await images
+    .resizeImage(sourceUri, isDefect(item) ? DEFECT_SIZE : REGULAR_SIZE)
+    .catch(() => null);
+  if (resizedUri === null) {
+    return null;
+  }
+  try {
+    return await files.readBase64(resizedUri);
+  } finally {
+    await files.deleteFile(resizedUri);
+  }
+}
+
+/** Inlines images, defects first, until the next one would exceed IMAGE_BUDGET. */
+export async function loadReportPhotos(
+  context: ImageContext,
+  items: LocatedEvidence[],
+  options: TaskOptions,
+): Promise<ReportPhotos> {
+  const { files } = context;
+  const tracker = createProgressTracker(options, items.length);
+  const photos: ReportPhotos = { included: [], omitted: [], unreadable: [] };
+  let remainingBudget = IMAGE_BUDGET;
+
+  async function addItem(item: LocatedEvidence) {
+    if ((await files.getFileInfo(files.getDocumentUri(item.evidence.filePath))) === null) {
+      return photos.unreadable.push(item);
+    }
+    if (remainingBudget < 0) {
+      return photos.omitted.push(item);
+    }
+    const jpegBase64 = await readResizedImage(context, item);
+    if (jpegBase64 === null) {
+      return photos.unreadable.push(item);
+    }
+    remainingBudget -= jpegBase64.length;
+    return remainingBudget < 0
+      ? photos.omitted.push(item)
+      : photos.included.push({ ...item, jpegBase64 });
+  }
+
+  for (const item of [...items.filter(isDefect), ...items.filter((item) => !isDefect(item))]) {
+    await addItem(item);
+    await tracker.advance(1);
+  }
+  return photos;
+}

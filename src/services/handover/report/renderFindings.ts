@@ -1,0 +1,120 @@
+import { type Content, type Markup, markup } from '../../../domain/report/markup';
+import type { Findings, LocatedAsset } from '../../../domain/report/reportContent';
+import { joinDetails } from '../../../i18n/formatters';
+import type { Tone } from '../../../theme/colors';
+import type { ReportPhotos } from '../loadReportPhotos';
+import { countPhotos, renderPhotoGrid } from './renderPhotos';
+import {
+  renderColumns,
+  renderCondition,
+  renderNotes,
+  renderRow,
+  renderSecondaryLine,
+  renderStatus,
+  renderTable,
+  renderTag,
+  type TableColumn,
+} from './reportElements';
+import type { ReportTexts } from './reportTexts';
+
+export interface FindingGroup {
+  name: keyof Findings | 'defects';
+  tone: Tone;
+  count: number;
+  body: Content;
+}
+
+function renderFindingTable<Item extends LocatedAsset>(
+  texts: ReportTexts,
+  items: Item[],
+  detailHeaders: [string, string],
+  renderDetails: (item: Item) => [Content, Content],
+): Markup {
+  const { t } = texts;
+  const columns: TableColumn[] = [
+    [t('fields.code'), 13],
+    [t('report.asset'), 30],
+    [t('report.location'), 25],
+    [detailHeaders[0], 15],
+    [detailHeaders[1], 17],
+  ];
+  const rows = items.map((item) =>
+    renderRow([
+      item.asset.code,
+      [item.asset.name, renderNotes(item.asset)],
+      [texts.formatRoom(item.room), renderSecondaryLine(texts.formatBuilding(item.building))],
+      ...renderDetails(item),
+    ]),
+  );
+  return renderTable(columns, rows);
+}
+
+export function createFindingGroups(
+  texts: ReportTexts,
+  findings: Findings,
+  photos: ReportPhotos,
+): FindingGroup[] {
+  const { t } = texts;
+
+  function createAssetGroup(name: keyof Findings, tone: Tone): FindingGroup {
+    const body = renderFindingTable(
+      texts,
+      findings[name],
+      [t('fields.condition'), t('fields.status')],
+      ({ asset }) => [renderCondition(texts, asset), renderStatus(texts, asset)],
+    );
+    return { name, tone, count: findings[name].length, body };
+  }
+
+  const notFoundTable = renderFindingTable(
+    texts,
+    findings.notFound,
+    [t('fields.type'), t('report.brandAndModel')],
+    ({ asset }) => [asset.type, joinDetails([asset.brand, asset.model])],
+  );
+  const overdueTable = renderFindingTable(
+    texts,
+    findings.overdue,
+    [t('report.dueDate'), t('fields.status')],
+    ({ asset, dueDate }) => [
+      [texts.formatDate(dueDate), renderSecondaryLine(texts.formatOverdueTime(dueDate))],
+      renderStatus(texts, asset),
+    ],
+  );
+  const defectGrid = renderPhotoGrid(texts, photos, 'defects');
+  return [
+    { name: 'notFound', tone: 'error', count: findings.notFound.length, body: notFoundTable },
+    createAssetGroup('addedOnSite', 'primary'),
+    createAssetGroup('poorCondition', 'warning'),
+    { name: 'defects', tone: 'error', count: countPhotos(photos).defectCount, body: defectGrid },
+    { name: 'overdue', tone: 'warning', count: findings.overdue.length, body: overdueTable },
+  ];
+}
+
+function getTone({ count, tone }: FindingGroup): Tone {
+  return count === 0 ? 'open' : tone;
+}
+
+export function renderFindingsOverview(texts: ReportTexts, groups: FindingGroup[]): Markup {
+  const { t } = texts;
+  const tiles = groups.map(
+    (group) => markup`<div class="tile tall ${getTone(group)}">
+      <b>${texts.formatNumber(group.count)}</b>${t(`report.groups.${group.name}.title`)}</div>`,
+  );
+  return markup`<h3>${t('report.findings')}</h3>${renderColumns(tiles)}`;
+}
+
+export function renderFindings(texts: ReportTexts, groups: FindingGroup[]): Markup {
+  const { t } = texts;
+  const renderGroup = (group: FindingGroup) => {
+    const title = t(`report.groups.${group.name}.title`);
+    const intro = t(`report.groups.${group.name}.intro`);
+    return [
+      markup`<h3>${title} ${renderTag(getTone(group), texts.formatNumber(group.count))}</h3>`,
+      group.count === 0
+        ? renderSecondaryLine(t('report.noFindings'))
+        : markup`<p class="intro">${intro}</p>${group.body}`,
+    ];
+  };
+  return markup`<section><h2>${t('report.findings')}</h2>${groups.map(renderGroup)}</section>`;
+}
