@@ -15,7 +15,7 @@ async function startPreview(): Promise<void> {
     await seedPreview(adapters, options.demo === 'long' ? 'long' : 'realistic');
   }
   registerRootComponent(() => createElement(App, { adapters }));
-  window.preview = { setFault };
+  window.preview = { adapters, setFault };
 }
 
 startPreview().catch((error: unknown) => {

@@ -5,7 +5,7 @@ const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'
 /** Returns CHROMIUM_PATH when it is set, and otherwise the first Chromium on PATH. */
 export function findChromium(): string {
   const executablePath =
-    process.env.CHROMIUM_PATH ??
+    (process.env.CHROMIUM_PATH as string | undefined) ??
     COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error(`None of ${COMMAND_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);

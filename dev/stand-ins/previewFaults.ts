@@ -1,3 +1,4 @@
+import type { DeviceAdapters } from '../../src/device/adapters';
 import type { FileStore } from '../../src/device/fileStore';
 import type { SqliteAdapter } from '../../src/device/sqlite';
 
@@ -10,7 +11,7 @@ export type PreviewFault = 'write' | 'read' | 'slowRead' | 'slowWrite' | 'fileWr
 declare global {
   interface Window {
     /** Defined once the preview has started, for the console and for `page.evaluate`. */
-    preview: { setFault: (fault: PreviewFault | null) => void };
+    preview: { adapters: DeviceAdapters; setFault: (fault: PreviewFault | null) => void };
   }
 }
 

@@ -10,8 +10,8 @@ import { saveFileToDirectory } from './saveFileToDirectory';
 
 const A4_POINTS = { width: 595, height: 842 };
 
-/** 15 mm. Only iOS applies it; Android applies the HTML's `@page` margin, which must be equal. */
-const MARGIN_POINTS = 42.5;
+/** 16, 15, 18 and 15 mm, for iOS. Android applies the report's `@page` margins, which are equal. */
+const MARGIN_POINTS = { top: 45.4, right: 42.5, bottom: 51, left: 42.5 };
 
 async function pickFile(mimeType: string): Promise<PickedFile | null> {
   const isAndroid = Platform.OS === 'android';
@@ -37,12 +37,7 @@ async function printToPdf(html: string): Promise<string> {
   const { uri } = await printToFileAsync({
     html,
     ...A4_POINTS,
-    margins: {
-      top: MARGIN_POINTS,
-      right: MARGIN_POINTS,
-      bottom: MARGIN_POINTS,
-      left: MARGIN_POINTS,
-    },
+    margins: MARGIN_POINTS,
     // Otherwise Android scales the document's text with the phone's font size setting.
     textZoom: 100,
   });
