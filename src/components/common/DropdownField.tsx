@@ -10,6 +10,8 @@ import { PickerField, type PickerFieldProps } from './PickerField';
 interface DropdownOption<Value> {
   value: Value;
   label: string;
+  /** A second line in the list. */
+  description?: string;
 }
 
 interface DropdownFieldProps<Value> extends Omit<PickerFieldProps, 'valueText' | 'onPress'> {
@@ -48,7 +50,11 @@ export function DropdownField<Value extends string | number>({
           autoScroll={false}
           onChange={(option: DropdownOption<Value>) => onChange(option.value)}
           renderItem={(option: DropdownOption<Value>) => (
-            <OptionRow label={option.label} isSelected={option.value === value} />
+            <OptionRow
+              label={option.label}
+              description={option.description}
+              isSelected={option.value === value}
+            />
           )}
           accessibilityLabel={fieldProps.label}
           itemAccessibilityLabelField="label"

@@ -45,6 +45,18 @@ export async function listImportRuns(reader: Reader, buildingId: string): Promis
   return rows.map(parseImportRunRow);
 }
 
+/** Returns the most recent run, in any building, of a file with exactly these headers. */
+export async function findImportRunByHeaders(
+  reader: Reader,
+  headers: string[],
+): Promise<ImportRun | null> {
+  const [row] = await reader.getAll<ImportRunRow>(
+    'SELECT * FROM importRuns WHERE headers = ? ORDER BY at DESC, rowid DESC LIMIT 1',
+    [JSON.stringify(headers)],
+  );
+  return row === undefined ? null : parseImportRunRow(row);
+}
+
 export function insertImportRuns(transaction: Transaction, runs: ImportRun[]): Promise<void> {
   return insertRows(transaction, IMPORT_RUN_TABLE, runs);
 }

@@ -1,0 +1,96 @@
+import type { Asset, ImportRun, ManualFlags } from '../entities';
+import { addImportedSuffix } from './assetFields';
+import { REJECTABLE_FIELDS } from './cellParsers';
+import type { FieldChange, PlannedMatch, ValueField } from './importPlan';
+import type { AssetRow } from './parseAssetRow';
+import type { RoomResolver } from './roomResolver';
+
+/** The flag that protects a field from being overwritten. */
+export const MANUAL_FLAGS: Partial<Record<FieldChange['field'], keyof ManualFlags>> = {
+  notes: 'hasManualNotes',
+  condition: 'hasManualCondition',
+  room: 'hasManualRoom',
+};
+
+/** The field whose rejected value an extra holds, by the header of that extra. */
+export type RejectedValueHeaders = Map<string, (typeof REJECTABLE_FIELDS)[number]>;
+
+/** Covers earlier imports too, because a later file can use another header for the same field. */
+export function findRejectedValueHeaders(
+  runs: Pick<ImportRun, 'headers' | 'mappedFields'>[],
+): RejectedValueHeaders {
+  return new Map(
+    runs.flatMap(({ headers, mappedFields }) =>
+      REJECTABLE_FIELDS.flatMap((field) => {
+        const header = headers[mappedFields.indexOf(field)];
+        return header === undefined ? [] : [[addImportedSuffix(header), field] as const];
+      }),
+    ),
+  );
+}
+
+function listValueChanges(asset: Asset, { values }: AssetRow): FieldChange[] {
+  const changes: FieldChange[] = [];
+  for (const field of Object.keys(values) as ValueField[]) {
+    const newValue = values[field] ?? null;
+    // The stored code keeps its spelling.
+    if (field !== 'code' && newValue !== null && newValue !== asset[field]) {
+      changes.push({ field, oldValue: asset[field], newValue });
+    }
+  }
+  return changes;
+}
+
+function listRoomChanges(asset: Asset, row: AssetRow, rooms: RoomResolver): FieldChange[] {
+  const oldValue = rooms.getStoredRoom(asset.roomId);
+  const newValue = row.room && rooms.resolveRoom(row.room, oldValue);
+  return newValue === null || newValue === oldValue ? [] : [{ field: 'room', oldValue, newValue }];
+}
+
+function listExtraChanges(
+  asset: Asset,
+  row: AssetRow,
+  rejectedHeaders: RejectedValueHeaders,
+): FieldChange[] {
+  const storedValues = new Map(asset.extra);
+  const changes: FieldChange[] = [];
+  for (const [header, newValue] of row.extra) {
+    const oldValue = storedValues.get(header) ?? null;
+    storedValues.delete(header);
+    if (newValue !== oldValue) {
+      changes.push({ field: 'extra', header, oldValue, newValue });
+    }
+  }
+  storedValues.forEach((oldValue, header) => {
+    const field = rejectedHeaders.get(header);
+    const hasValidValue =
+      field === 'room' ? row.room !== null : field !== undefined && field in row.values;
+    if (hasValidValue) {
+      changes.push({ field: 'extra', header, oldValue, newValue: null });
+    }
+  });
+  return changes;
+}
+
+/** Lists what row would change in asset. A blank cell changes nothing. */
+export function compareAsset(
+  asset: Asset,
+  row: AssetRow,
+  rooms: RoomResolver,
+  rejectedHeaders: RejectedValueHeaders,
+): PlannedMatch {
+  const match: PlannedMatch = { rowNumber: row.rowNumber, asset, changes: [], conflicts: [] };
+  const changes = listValueChanges(asset, row).concat(
+    listRoomChanges(asset, row, rooms),
+    listExtraChanges(asset, row, rejectedHeaders),
+  );
+  for (const change of changes) {
+    const flag = MANUAL_FLAGS[change.field];
+    if (flag !== undefined && asset[flag]) {
+      match.conflicts.push({ id: `${asset.id} ${change.field}`, change });
+    } else {
+      match.changes.push(change);
+    }
+  }
+  return match;
+}

@@ -1,0 +1,73 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { AppList } from '../../../components/common/AppList';
+import type { ResolvedPlan } from '../../../domain/csv/resolveConflicts';
+import { type ReportSection, useImportWizardStore } from '../../../store/useImportWizardStore';
+import { RADIUS, SPACING } from '../../../theme/dimensions';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { createThemedStyles } from '../../../theme/themedStyles';
+import { ReportEntryContent } from './ReportEntryContent';
+import { createReportItems, type ReportItem } from './reportItems';
+import { ReportSectionHeader } from './ReportSectionHeader';
+
+interface ReportListProps {
+  plan: ResolvedPlan;
+  sections: readonly ReportSection[];
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** The entries of a plan. Each draws its own part of the section's card, so that rows can be recycled. */
+export function ReportList({ plan, sections, header, footer }: ReportListProps) {
+  const styles = useStyles();
+  const focusedSection = useImportWizardStore((state) => state.focusedSection);
+  const items = useMemo(
+    () => createReportItems(plan, sections, focusedSection),
+    [plan, sections, focusedSection],
+  );
+
+  function renderItem({ item }: { item: ReportItem }) {
+    if (item.kind === 'heading') {
+      return <ReportSectionHeader heading={item} plan={plan} isFocused={focusedSection !== null} />;
+    }
+    return (
+      <View style={[styles.entry, item.isFirst && styles.first, item.isLast && styles.last]}>
+        <View style={[styles.content, !item.isFirst && styles.separator]}>
+          <ReportEntryContent entry={item.entry} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <AppList
+      // A new key starts the list at the top.
+      key={focusedSection}
+      data={items}
+      getItemType={(item) => (item.kind === 'entry' ? item.entry.kind : item.kind)}
+      renderItem={renderItem}
+      ListHeaderComponent={<View style={layoutStyles.stack}>{header}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  entry: {
+    paddingHorizontal: SPACING.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  content: { paddingVertical: SPACING.md, gap: 2 },
+  separator: { borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: { paddingTop: SPACING.lg },
+}));

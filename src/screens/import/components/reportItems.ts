@@ -1,0 +1,88 @@
+import type {
+  Conflict,
+  ImportWarning,
+  PlannedAddition,
+  PlannedMatch,
+  PlannedRoom,
+  SkippedRow,
+} from '../../../domain/csv/importPlan';
+import type { ResolvedPlan } from '../../../domain/csv/resolveConflicts';
+import type { Asset } from '../../../domain/entities';
+import type { ReportSection } from '../../../store/useImportWizardStore';
+
+const OVERVIEW_ENTRY_COUNT = 5;
+
+export type ReportEntry =
+  | { kind: 'conflicts'; asset: Asset; conflict: Conflict }
+  | { kind: 'skipped'; row: SkippedRow }
+  | { kind: 'warnings'; warning: ImportWarning }
+  | { kind: 'updates'; match: PlannedMatch }
+  | { kind: 'unchanged'; match: PlannedMatch }
+  | { kind: 'newRooms'; room: PlannedRoom }
+  | { kind: 'additions'; addition: PlannedAddition };
+
+export interface ReportHeading {
+  kind: 'heading';
+  section: ReportSection;
+  entryCount: number;
+  isTruncated: boolean;
+}
+
+export type ReportItem =
+  ReportHeading | { kind: 'entry'; entry: ReportEntry; isFirst: boolean; isLast: boolean };
+
+function listEntries(plan: ResolvedPlan, kind: ReportSection): ReportEntry[] {
+  switch (kind) {
+    case 'conflicts':
+      return plan.matches.flatMap(({ asset, conflicts }) =>
+        conflicts.map((conflict) => ({ kind, asset, conflict })),
+      );
+    case 'skipped':
+      return plan.skippedRows.map((row) => ({ kind, row }));
+    case 'warnings':
+      return plan.warnings.map((warning) => ({ kind, warning }));
+    case 'updates':
+    case 'unchanged':
+      return plan[kind].map((match) => ({ kind, match }));
+    case 'newRooms':
+      return plan.newRooms.map((room) => ({ kind, room }));
+    case 'additions':
+      return plan.additions.map((addition) => ({ kind, addition }));
+  }
+}
+
+function createSectionItems(
+  section: ReportSection,
+  entries: ReportEntry[],
+  maxCount: number,
+): ReportItem[] {
+  const shownEntries = entries.slice(0, maxCount);
+  const heading: ReportItem = {
+    kind: 'heading',
+    section,
+    entryCount: entries.length,
+    isTruncated: entries.length > maxCount,
+  };
+  const entryItems = shownEntries.map((entry, index): ReportItem => ({
+    kind: 'entry',
+    entry,
+    isFirst: index === 0,
+    isLast: index === shownEntries.length - 1,
+  }));
+  return [heading, ...entryItems];
+}
+
+/** Lists all of focusedSection, or else the first entries of each section that has any. */
+export function createReportItems(
+  plan: ResolvedPlan,
+  sections: readonly ReportSection[],
+  focusedSection: ReportSection | null,
+): ReportItem[] {
+  if (focusedSection !== null) {
+    return createSectionItems(focusedSection, listEntries(plan, focusedSection), Infinity);
+  }
+  return sections.flatMap((section) => {
+    const entries = listEntries(plan, section);
+    return entries.length === 0 ? [] : createSectionItems(section, entries, OVERVIEW_ENTRY_COUNT);
+  });
+}
