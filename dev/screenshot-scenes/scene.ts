@@ -53,8 +53,8 @@ export function defineScene(
   query: string,
   runScene: (app: SceneDriver) => Promise<void>,
 ) {
-  test(title, async ({ page, locale = 'en' }, testInfo) => {
+  test(title, async ({ page, locale }, testInfo) => {
     await openPreview(page, query);
-    await runScene(createSceneDriver(page, locale, testInfo.project.name));
+    await runScene(createSceneDriver(page, locale ?? 'en', testInfo.project.name));
   });
 }

@@ -24,5 +24,13 @@ export const layoutStyles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: LIST_END_PADDING,
   },
+  /** Search and filter controls that stay above a list. */
+  listToolbar: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    gap: SPACING.sm,
+  },
+  listHeader: { gap: SPACING.md, marginTop: SPACING.xs, marginBottom: SPACING.md },
   listItem: { marginBottom: SPACING.sm },
 });

@@ -7,12 +7,22 @@ import {
   getRoomSummary,
   getUnassignedCounts,
   listRoomSummaries,
+  type RoomSummary,
 } from '../../database/rooms/roomSummaryQueries';
+import type { Room } from '../../domain/entities';
+import type { StatusCounts } from '../../domain/status';
 import { deleteRoom } from '../../services/rooms/deleteRoom';
 import { mergeRooms } from '../../services/rooms/mergeRooms';
 import { saveRoom } from '../../services/rooms/saveRoom';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useWriteAction } from '../useWriteAction';
+
+export interface RoomDetail {
+  /** Null when counts covers the assets without a room. */
+  room: RoomSummary | null;
+  nextRoom: Room | null;
+  counts: StatusCounts;
+}
 
 export function useRooms(buildingId: string) {
   return useDatabaseQuery(['rooms', buildingId], (reader) => listRooms(reader, buildingId));
@@ -34,9 +44,8 @@ export function useRoomOverview(buildingId: string) {
   }));
 }
 
-/** For a null roomId, room is null and counts covers the assets without a room. */
 export function useRoomDetail(buildingId: string, roomId: string | null) {
-  return useDatabaseQuery(['roomDetail', buildingId, roomId], async (reader) => {
+  return useDatabaseQuery<RoomDetail>(['roomDetail', buildingId, roomId], async (reader) => {
     if (roomId === null) {
       return { room: null, nextRoom: null, counts: await getUnassignedCounts(reader, buildingId) };
     }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AddButton } from '../../components/common/AddButton';
 import { AppButton } from '../../components/common/AppButton';
@@ -11,7 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { useProjectWithBuildings } from '../../hooks/projects/useProjects';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/dimensions';
+import { layoutStyles } from '../../theme/layoutStyles';
 import { BuildingCard } from './components/BuildingCard';
 import { ProjectSummaryCard } from './components/ProjectSummaryCard';
 
@@ -43,7 +43,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
             data={buildings}
             keyExtractor={(building) => building.id}
             ListHeaderComponent={
-              <View style={styles.header}>
+              <View style={layoutStyles.listHeader}>
                 <ProjectSummaryCard project={project} buildings={buildings} />
                 {buildings.length > 0 && <SectionHeader title={t('buildings.heading')} />}
               </View>
@@ -71,7 +71,3 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, marginTop: SPACING.xs, marginBottom: SPACING.md },
-});

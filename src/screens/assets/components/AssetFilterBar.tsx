@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { FilterChip } from '../../../components/common/FilterChip';
@@ -12,7 +12,6 @@ import type { AssetList } from '../../../hooks/assets/useAssetList';
 import { useRoom } from '../../../hooks/rooms/useRooms';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { AssetCriteria } from '../../../store/useAssetListStore';
-import { SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { DistinctValuePickerDialog } from './DistinctValuePickerDialog';
 
@@ -31,7 +30,7 @@ export function AssetFilterBar({ list }: { list: AssetList }) {
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={layoutStyles.listToolbar}>
       <SearchField
         placeholder={t('assets.searchPlaceholder')}
         value={searchText}
@@ -103,12 +102,3 @@ export function AssetFilterBar({ list }: { list: AssetList }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xs,
-    gap: SPACING.sm,
-  },
-});

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type AssetRowProps, getRowPressProps } from '../../../components/assets/assetRowProps';
+import { AssetTitle } from '../../../components/assets/AssetTitle';
+import { AppIcon } from '../../../components/common/AppIcon';
+import { Card } from '../../../components/common/Card';
+import { CheckboxIcon } from '../../../components/common/CheckboxIcon';
+import { StatusChip } from '../../../components/common/StatusChip';
+import { Touchable } from '../../../components/common/Touchable';
+import type { AssetListItem } from '../../../database/assets/assetListQueries';
+import { CONFIRMED_STATUSES, type ConfirmedStatus } from '../../../domain/entities';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/dimensions';
+import { STATUS_ICONS } from '../../../theme/icons';
+import { useColors } from '../../../theme/themedStyles';
+import { STATUS_TONES } from '../../../theme/tones';
+
+const BUTTON_GAP = 6;
+
+interface ChecklistRowProps extends AssetRowProps {
+  onConfirm: (asset: AssetListItem, status: ConfirmedStatus) => Promise<unknown>;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({
+  onConfirm,
+  ...rowProps
+}: ChecklistRowProps) {
+  const { asset, isSelected } = rowProps;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { runAction: confirmStatus } = useExclusiveAction(onConfirm);
+  const isSelecting = isSelected !== undefined;
+
+  return (
+    <Card isSelected={isSelected} style={styles.card}>
+      <Touchable
+        {...getRowPressProps(rowProps)}
+        aria-label={[asset.code, asset.name, t(`status.${asset.status}`)].join(', ')}
+        style={styles.title}
+      >
+        {isSelecting && <CheckboxIcon isChecked={isSelected} />}
+        <AssetTitle asset={asset} />
+        {isSelecting && <StatusChip status={asset.status} />}
+      </Touchable>
+      {!isSelecting && (
+        <View style={styles.statusArea}>
+          {asset.status === 'open' ? (
+            CONFIRMED_STATUSES.map((status) => (
+              <Touchable
+                key={status}
+                aria-label={t('rooms.markAsset', {
+                  status: t(`status.${status}`),
+                  code: asset.code,
+                })}
+                onPress={() => confirmStatus(asset, status)}
+                style={[
+                  styles.button,
+                  { backgroundColor: colors[`${STATUS_TONES[status]}Container`] },
+                ]}
+              >
+                <AppIcon name={STATUS_ICONS[status].plain} size={26} color={STATUS_TONES[status]} />
+              </Touchable>
+            ))
+          ) : (
+            <StatusChip status={asset.status} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', marginBottom: SPACING.sm, padding: 0, paddingRight: 10 },
+  title: {
+    flex: 1,
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: 14,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  // The fixed width keeps the row's height when a chip replaces the buttons. The area itself
+  // ignores presses, so the second tap of a double tap does not open the asset.
+  statusArea: {
+    width: 3 * MIN_TOUCH_SIZE + 2 * BUTTON_GAP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: BUTTON_GAP,
+  },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,111 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppButton } from '../../../components/common/AppButton';
+import { AppList } from '../../../components/common/AppList';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { StatusProgressBar } from '../../../components/common/StatusProgressBar';
+import { RoomEvidenceSection } from '../../../components/evidence/RoomEvidenceSection';
+import type { AssetListItem } from '../../../database/assets/assetListQueries';
+import type { ConfirmedStatus } from '../../../domain/entities';
+import { calculateProgress } from '../../../domain/status';
+import type { AssetList } from '../../../hooks/assets/useAssetList';
+import { useSetAssetStatus } from '../../../hooks/assets/useSetAssetStatus';
+import type { RoomDetail } from '../../../hooks/rooms/useRooms';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../i18n/formatters';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { ChecklistRow } from './ChecklistRow';
+import { NextRoomCard } from './NextRoomCard';
+
+interface RoomChecklistProps {
+  detail: RoomDetail;
+  list: AssetList;
+  assets: AssetListItem[];
+}
+
+export function RoomChecklist({
+  detail: { room, nextRoom, counts },
+  list,
+  assets,
+}: RoomChecklistProps) {
+  const { buildingId } = list.filter;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useAppNavigation();
+  const setAssetStatus = useSetAssetStatus();
+  const { assetCount } = calculateProgress(counts);
+
+  const confirmStatus = useCallback(
+    (asset: AssetListItem, status: ConfirmedStatus) =>
+      setAssetStatus({ buildingId, assetIds: [asset.id], status }, asset.code),
+    [buildingId, setAssetStatus],
+  );
+
+  const header = (
+    <View style={layoutStyles.listHeader}>
+      <StatusProgressBar counts={counts} />
+      {room && <RoomEvidenceSection buildingId={buildingId} roomId={room.id} />}
+      <SectionHeader
+        title={joinDetails([t('assets.title'), formatNumber(assetCount)])}
+        action={
+          room && (
+            <AppButton
+              variant="text"
+              icon="plus"
+              label={t('rooms.addAsset')}
+              onPress={() => navigation.navigate('AddAssetToRoom', { buildingId, roomId: room.id })}
+            />
+          )
+        }
+      />
+    </View>
+  );
+
+  return (
+    <AppList
+      data={assets}
+      extraData={list.selectedIds}
+      keyExtractor={(asset) => asset.id}
+      onEndReached={list.query.loadNextPage}
+      ListHeaderComponent={header}
+      renderItem={({ item: asset }) => (
+        <ChecklistRow
+          asset={asset}
+          isSelected={list.selectedIds?.has(asset.id)}
+          onOpen={list.openAsset}
+          onToggle={list.toggleAsset}
+          onConfirm={confirmStatus}
+        />
+      )}
+      ListEmptyComponent={
+        room ? (
+          <EmptyState
+            illustration="assets"
+            title={t('rooms.noAssetsTitle')}
+            message={t('rooms.noAssetsMessage')}
+          />
+        ) : (
+          <EmptyState
+            illustration="success"
+            title={t('rooms.allAssignedTitle')}
+            message={t('rooms.allAssignedMessage')}
+          >
+            <AppButton label={t('common.goBack')} onPress={() => navigation.goBack()} />
+          </EmptyState>
+        )
+      }
+      ListFooterComponent={
+        nextRoom && list.selectedIds === undefined ? (
+          <NextRoomCard
+            nextRoom={nextRoom}
+            isCurrentRoomComplete={assetCount > 0 && counts.open === 0}
+          />
+        ) : null
+      }
+    />
+  );
+}
