@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
 
 import type { PlainDate } from '../../domain/entities';
+import { TEXT_STYLES } from '../../theme/typography';
 import type { DatePickerProps } from '../datePicker';
 
 interface DatePickerDialogProps extends DatePickerProps {
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 0,
     borderRadius: 20,
   },
-  title: { marginHorizontal: 16, fontSize: 18 },
+  title: { ...TEXT_STYLES.header, marginHorizontal: 16 },
   actions: { flexWrap: 'wrap', paddingHorizontal: 8, paddingBottom: 8 },
   clearButton: { marginRight: 'auto' },
   button: { minHeight: 48 },
