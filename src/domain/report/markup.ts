@@ -15,7 +15,8 @@ function renderContent(content: Content): string {
     return content.source;
   }
   if (Array.isArray(content)) {
-    return content.map(renderContent).join('');
+    // Unlike join, concatenation need not copy megabytes of inlined images at every nesting level.
+    return content.reduce<string>((source, item) => source + renderContent(item), '');
   }
   if (content === null || content === false) {
     return '';
