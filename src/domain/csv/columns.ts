@@ -36,17 +36,19 @@ export function createColumns(
   headerCells: string[],
   samples: string[],
 ): CsvColumn[] {
-  const allocateHeader = createNameAllocator();
-  const allocateExtraHeader = createNameAllocator();
-  return indexes.map((index) => {
-    const headerCell = headerCells[index] ?? '';
-    const header = allocateHeader(headerCell || `Column ${index + 1}`);
+  const allocateName = createNameAllocator();
+  // The file's own headers are allocated first, so that a suffixed name never displaces one.
+  const namedColumns = indexes.map((index) => ({
+    index,
+    header: allocateName(headerCells[index] || `Column ${index + 1}`),
+  }));
+  return namedColumns.map(({ index, header }) => {
     const isExportHeader = EXPORT_HEADERS.has(createMatchKey(header));
     return {
       index,
       header,
-      headerKey: createHeaderKey(headerCell),
-      extraHeader: allocateExtraHeader(isExportHeader ? addImportedSuffix(header) : header),
+      headerKey: createHeaderKey(headerCells[index] ?? ''),
+      extraHeader: isExportHeader ? allocateName(addImportedSuffix(header)) : header,
       sample: samples[index] || null,
     };
   });

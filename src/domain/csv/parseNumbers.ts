@@ -10,6 +10,8 @@ export type ConditionLabels = readonly (readonly [Condition, string])[];
 
 const NO_VALUE_PATTERN = /^(#?n\/a|n\.?a\.?|n\.?v\.?t\.?|[-–—])$/i;
 const INTEGER_PATTERN = /^(\d+)(?:[.,]0+)?$/;
+// A spreadsheet's number format gives a year a thousands separator.
+const GROUPED_YEAR_PATTERN = /^([12])[.,\s](\d{3})$/;
 const INTERVAL_PATTERN = /^(?:every |elke |iedere |om de )?(\d+(?:[.,]\d+)?)\s*([a-z]+)\.?$/;
 const NUMBERED_LABEL_PATTERN = /^(\d)?[\s.:=(·–-]*(.*?)\)?$/;
 
@@ -45,7 +47,7 @@ function parseInteger(cell: string): number | null {
 
 /** The year of a date does not depend on the order of its day and month. */
 export function parseYear(cell: string, currentYear: number): number | null {
-  const number = parseInteger(cell);
+  const number = parseInteger(cell.replace(GROUPED_YEAR_PATTERN, '$1$2'));
   if (number !== null && number <= 9999) {
     return number;
   }

@@ -47,7 +47,7 @@ function removePaddingBeforeQuotes(chunk: string, delimiter: ImportDelimiter): s
     return chunk;
   }
   // Each match consumes a whole quoted cell, so the text inside one is never changed.
-  const quotedCell = new RegExp(`(^|[${delimiter}\n])[${padding}]*("[^"]*(?:""[^"]*)*")`, 'g');
+  const quotedCell = new RegExp(`(^|[${delimiter}\n])[${padding}]*("[^"]*(?:""[^"]*)*"?)`, 'g');
   return chunk.replace(quotedCell, '$1$2');
 }
 

@@ -6,7 +6,7 @@ import { hasErrorCode } from '../../domain/errors';
 import { applyImportPlan } from '../../services/import/applyImportPlan';
 import { planImport } from '../../services/import/planImport';
 import { showImportStep, useImportWizardStore } from '../../store/useImportWizardStore';
-import { showSnackbar } from '../../store/useSnackbarStore';
+import { hideSnackbar, showSnackbar } from '../../store/useSnackbarStore';
 import { useServiceContext } from '../useSession';
 import { useWriteAction } from '../useWriteAction';
 import { runImportTask } from './runImportTask';
@@ -38,6 +38,8 @@ export function useImportPlan(buildingId: string) {
   }
 
   async function confirmImport(plan: ResolvedPlan, fileName: string): Promise<void> {
+    // The error of an earlier attempt must not stay visible over the summary.
+    hideSnackbar();
     const outcome = await runImportTask({ kind: 'writing', fraction: 0 }, (onProgress) =>
       writePlan({ plan, fileName, onProgress }),
     );

@@ -48,6 +48,7 @@ export function FileStep({ header, source, table }: FileStepProps) {
       <ScrollContent>
         <FileCard
           source={source}
+          isFormatHidden
           action={<AppButton variant="text" label={t('import.file.change')} onPress={pickFile} />}
         />
         {layout !== null && <FormatFields source={source} layout={layout} />}

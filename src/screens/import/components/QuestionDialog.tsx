@@ -5,7 +5,7 @@ import { setMappedField } from '../../../domain/csv/columnMapping';
 import type { CsvColumn } from '../../../domain/csv/columns';
 import type { ImportOptions, ImportQuestion } from '../../../domain/csv/importQuestions';
 import { DATE_ORDERS } from '../../../domain/csv/parseDate';
-import { abbreviateCell } from '../../../i18n/importLabels';
+import { abbreviateCell, formatQuestion } from '../../../i18n/importLabels';
 
 /** No building in a file has a blank name. */
 const ALL_BUILDINGS = '';
@@ -73,7 +73,11 @@ export function QuestionDialog({
   return (
     <OptionPickerDialog
       key={question.kind}
-      title={t('import.questions.dateOrder')}
+      title={
+        question.kind === 'ambiguousDates'
+          ? formatQuestion(t, question)
+          : t('import.questions.dateOrder')
+      }
       options={DATE_ORDERS.map((value) => ({
         value,
         label: t(`import.questions.dateOrders.${value}`),

@@ -1,0 +1,229 @@
+import { createTestBuilding } from '../../../test/support/createTestContext';
+import { importCsvText, planCsvText } from '../../../test/support/importCsv';
+import { getAssetByCode, seedAssets, seedRoom } from '../../../test/support/seedData';
+import type { ImportOptions } from '../../domain/csv/importQuestions';
+import { resolveConflicts } from '../../domain/csv/resolveConflicts';
+import type { Asset } from '../../domain/entities';
+import { applyImportPlan } from './applyImportPlan';
+
+const UPSERT = { mode: 'upsert' } as const;
+
+/** The building's one asset is `A-1`, named `Pump`. */
+async function createBuildingWithAsset(
+  overrides: Partial<Asset> = {},
+  room?: [name: string, floor: string],
+) {
+  const { context, buildingId } = await createTestBuilding();
+  const roomId = room ? await seedRoom(context, buildingId, ...room) : null;
+  await seedAssets(context, buildingId, [{ name: 'Pump', roomId, ...overrides }]);
+  return {
+    context,
+    buildingId,
+    roomId,
+    getAsset: (code = 'A-1') => getAssetByCode(context, buildingId, code),
+    upsertText: (text: string, options?: Partial<ImportOptions>) =>
+      importCsvText(context, buildingId, text, { ...UPSERT, ...options }),
+  };
+}
+
+describe('values', () => {
+  it('keeps the stored value for a blank cell or an unmapped field, and the spelling of the code', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset({
+      brand: 'Nordluft',
+      model: 'X1',
+    });
+
+    await upsertText('code;name;brand\na-1;Pump 2;\n');
+
+    expect(await getAsset()).toMatchObject({
+      code: 'A-1',
+      name: 'Pump 2',
+      brand: 'Nordluft',
+      model: 'X1',
+    });
+  });
+
+  it('lists the old and the new value', async () => {
+    const { upsertText } = await createBuildingWithAsset();
+
+    const plan = await upsertText('code;name\nA-1;Fan\n');
+
+    expect(plan.updates[0]?.changes).toEqual([
+      { field: 'name', oldValue: 'Pump', newValue: 'Fan' },
+    ]);
+  });
+
+  it('merges extras', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset({
+      extra: [
+        ['a', '1'],
+        ['b', '2'],
+      ],
+    });
+
+    await upsertText('code;name;c;b;a\nA-1;Pump;3;20;\n');
+
+    expect((await getAsset())?.extra).toEqual([
+      ['a', '1'],
+      ['b', '20'],
+      ['c', '3'],
+    ]);
+  });
+
+  it('removes a rejected value when a later file has a valid one under another header', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset();
+    await upsertText('code;name;Bouwjaar\nA-1;Pump;2999\n');
+
+    await upsertText('code;name;install_year\nA-1;Pump;1999\n');
+
+    expect(await getAsset()).toMatchObject({ installYear: 1999, extra: [] });
+  });
+});
+
+describe('rooms', () => {
+  it('creates one room for each floor and name', async () => {
+    const { upsertText } = await createBuildingWithAsset();
+
+    const plan = await upsertText(
+      'code;name;room;floor\nB-1;Fan;Riser;1\nB-2;Fan;riser;1\nB-3;Fan;Riser;2\n',
+    );
+
+    expect(plan.newRooms).toMatchObject([
+      { name: 'Riser', floor: '1' },
+      { name: 'Riser', floor: '2' },
+    ]);
+  });
+
+  it('keeps an asset in its room when the name matches and the file has no floor', async () => {
+    const { context, buildingId, upsertText } = await createBuildingWithAsset({}, ['Riser', '2']);
+    await seedRoom(context, buildingId, 'Riser', '1');
+
+    expect((await upsertText('code;name;room\nA-1;Pump;RISER\n')).updates).toEqual([]);
+  });
+
+  it('takes a name that matches exactly one room to mean that room', async () => {
+    const { roomId, getAsset, upsertText } = await createBuildingWithAsset({}, ['Riser', '2']);
+
+    await upsertText('code;name;room\nB-1;Fan;Riser\n');
+
+    expect((await getAsset('B-1'))?.roomId).toBe(roomId);
+  });
+
+  it('creates a room without a floor when the name matches several rooms', async () => {
+    const { context, buildingId, upsertText } = await createBuildingWithAsset({}, ['Riser', '2']);
+    await seedRoom(context, buildingId, 'Riser', '1');
+
+    expect((await upsertText('code;name;room\nB-1;Fan;Riser\n')).newRooms).toMatchObject([
+      { floor: null },
+    ]);
+  });
+});
+
+describe('conflicts', () => {
+  const SITE_VALUES = {
+    notes: 'Leaks',
+    condition: 4,
+    hasManualNotes: true,
+    hasManualCondition: true,
+    hasManualRoom: true,
+  } as const;
+  const TEXT = 'code;name;notes;condition;room\nA-1;Pump;Fine;1;Roof\n';
+
+  it('keeps the values that were set on site, and creates no room for them', async () => {
+    const { roomId, getAsset, upsertText } = await createBuildingWithAsset(SITE_VALUES, [
+      'Riser',
+      '1',
+    ]);
+
+    const plan = await upsertText(TEXT);
+
+    expect(await getAsset()).toMatchObject({ ...SITE_VALUES, roomId });
+    expect(plan.newRooms).toEqual([]);
+  });
+
+  it('overwrites only the value whose conflict is accepted', async () => {
+    const { context, buildingId, getAsset } = await createBuildingWithAsset(SITE_VALUES);
+    const plan = await planCsvText(context, buildingId, TEXT, UPSERT);
+    const conflicts = plan.matches.flatMap((match) => match.conflicts);
+    const ids = conflicts.filter(({ change }) => change.field === 'notes').map(({ id }) => id);
+
+    await applyImportPlan(context, {
+      plan: resolveConflicts(plan, new Set(ids)),
+      fileName: 'a.csv',
+    });
+
+    expect(await getAsset()).toMatchObject({
+      notes: 'Fine',
+      hasManualNotes: false,
+      condition: 4,
+      roomId: null,
+    });
+  });
+
+  it('overwrites values from an earlier import without a conflict', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset({ notes: 'Old', condition: 3 });
+
+    await upsertText(TEXT);
+
+    expect(await getAsset()).toMatchObject({ notes: 'Fine', condition: 1 });
+  });
+});
+
+describe('status', () => {
+  const MAPPED = { mapping: { status: 2 } };
+  const CONFIRMED = { status: 'found', statusConfirmedAt: '2025-05-01T08:00:00.000Z' } as const;
+
+  it('keeps the status and says so when the column is not mapped', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    const plan = await upsertText('code;name;status\nA-1;Fan;open\n');
+
+    expect(await getAsset()).toMatchObject(CONFIRMED);
+    expect(plan.hasIgnoredStatuses).toBe(true);
+  });
+
+  it('ignores a mapped column in add-only mode', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset();
+
+    await upsertText('code;name;status\nB-1;Fan;found\n', { ...MAPPED, mode: 'add_only' });
+
+    expect(await getAsset('B-1')).toMatchObject({
+      status: 'open',
+      extra: [['status (imported)', 'found']],
+    });
+  });
+
+  it('applies a mapped column to added and updated rows, with a time stamp', async () => {
+    const { context, getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    await upsertText('code;name;status\nA-1;Pump;not_found\nB-1;Fan;not_found\n', MAPPED);
+
+    const expected = { status: 'not_found', statusConfirmedAt: context.getNow().toISOString() };
+    expect([await getAsset(), await getAsset('B-1')]).toMatchObject([expected, expected]);
+  });
+
+  it('keeps the time stamp when the status is the same', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    await upsertText('code;name;status\nA-1;Fan;found\n', MAPPED);
+
+    expect(await getAsset()).toMatchObject(CONFIRMED);
+  });
+
+  it('clears the time stamp for open', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    await upsertText('code;name;status\nA-1;Pump;open\n', MAPPED);
+
+    expect(await getAsset()).toMatchObject({ status: 'open', statusConfirmedAt: null });
+  });
+
+  it('warns of any other value', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    const plan = await upsertText('code;name;status\nA-1;Pump;lost\n', MAPPED);
+
+    expect(plan.warnings).toMatchObject([{ reason: 'statusInvalid', value: 'lost' }]);
+    expect(await getAsset()).toMatchObject(CONFIRMED);
+  });
+});
