@@ -6,10 +6,13 @@ export const MEDIA_DIRECTORY = 'media';
 /** Relative to the cache directory. Holds files for the share sheet until the next launch. */
 export const EXPORT_DIRECTORY = 'exports';
 
+/** Relative to the cache directory. The camera writes each capture here. */
+export const CAMERA_DIRECTORY = 'Camera';
+
 /** Relative to the cache directory: every directory that the app or one of its libraries writes. */
 export const CACHE_DIRECTORIES = [
   EXPORT_DIRECTORY,
-  'Camera',
+  CAMERA_DIRECTORY,
   'DocumentPicker',
   'ImageManipulator',
   'Print',

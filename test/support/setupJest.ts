@@ -19,6 +19,17 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// The shipped mock lacks the ES module marker, and its close method does not call onClose.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends mock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { ...mock, __esModule: true, default: BottomSheet };
+});
+
 // Without a viewport and a row height, FlashList mounts every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };
