@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardChangesDialog({ guard }: { guard: LeaveGuard }) {
+export function DiscardChangesDialog({ guard }: { guard: Omit<LeaveGuard, 'allowLeave'> }) {
   const { t } = useTranslation();
   if (!guard.isConfirming) {
     return null;
