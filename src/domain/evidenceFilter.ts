@@ -5,3 +5,6 @@ export interface EvidenceFilter {
   assetId?: string;
   isUnlinkedOnly?: boolean;
 }
+
+/** Where the user looks for an asset or evidence to link. */
+export type EvidenceScope = 'room' | 'building';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type DomainErrorCode, hasErrorCode } from '../domain/errors';
 import { formatWriteError } from '../i18n/labels';
 import type { ServiceContext } from '../services/serviceContext';
-import { showSnackbar } from '../store/useSnackbarStore';
+import { hideErrorSnackbar, showSnackbar } from '../store/useSnackbarStore';
 import { useServiceContext } from './useSession';
 
 export type WriteOutcome<Result> = { isOk: true; result: Result } | { isOk: false; error: unknown };
@@ -24,6 +24,7 @@ export function useWriteAction<Input, Result>(
 
   return useCallback(
     async (input) => {
+      hideErrorSnackbar();
       try {
         return { isOk: true, result: await service(context, input) };
       } catch (error) {

@@ -1,20 +1,33 @@
 import { createResettableStore } from './createResettableStore';
 
+const SHORT_TIMEOUT_MS = 3000;
+const LONG_TIMEOUT_MS = 7000;
+
 export interface SnackbarMessage {
   text: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export const useSnackbarStore = createResettableStore<{ message: SnackbarMessage | null }>(() => ({
-  message: null,
-}));
+interface SnackbarState {
+  /** expiresAtMs is absolute, so that navigating to another screen does not extend the timeout. */
+  message: (SnackbarMessage & { expiresAtMs: number }) | null;
+}
+
+export const useSnackbarStore = createResettableStore<SnackbarState>(() => ({ message: null }));
 
 /** Replaces the visible message, if any. */
 export function showSnackbar(message: SnackbarMessage): void {
-  useSnackbarStore.setState({ message });
+  const timeoutMs = message.isError || message.action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+  useSnackbarStore.setState({ message: { ...message, expiresAtMs: Date.now() + timeoutMs } });
 }
 
 export function hideSnackbar(): void {
   useSnackbarStore.setState({ message: null });
+}
+
+export function hideErrorSnackbar(): void {
+  if (useSnackbarStore.getState().message?.isError) {
+    hideSnackbar();
+  }
 }

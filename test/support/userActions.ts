@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 type Element = Parameters<typeof fireEvent.press>[0];
@@ -22,7 +22,7 @@ export async function pressRole(role: string, name: Name) {
 }
 
 export async function pressInDialog(text: Name) {
-  await pressElement(await within(await screen.findByTestId('dialog')).findByText(text));
+  await pressElement(await waitFor(() => within(screen.getByTestId('dialog')).getByText(text)));
 }
 
 /** Replaces the text of the input with the given accessibility label. */

@@ -9,9 +9,6 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const SHORT_TIMEOUT_MS = 3000;
-const LONG_TIMEOUT_MS = 7000;
-
 /** Shows the app's one snackbar while the surrounding screen has focus. Screen includes it. */
 export function SnackbarHost() {
   const styles = useStyles();
@@ -23,8 +20,7 @@ export function SnackbarHost() {
       return;
     }
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timeoutMs = message.isError || message.action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
-    const timeout = setTimeout(hideSnackbar, timeoutMs);
+    const timeout = setTimeout(hideSnackbar, message.expiresAtMs - Date.now());
     return () => clearTimeout(timeout);
   }, [message]);
 

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { WriteOutcome } from '../../hooks/useWriteAction';
 import { showSnackbar } from '../../store/useSnackbarStore';
 import type { IconName } from '../../theme/icons';
-import { IconLabel } from '../common/IconLabel';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export interface DeleteConsequence {
@@ -53,7 +56,12 @@ export function DeleteDialog({
       onCancel={onClose}
     >
       {consequences.map(({ icon, text }) => (
-        <IconLabel key={text} icon={icon} text={text} color="text" numberOfLines={0} />
+        <View key={text} style={layoutStyles.row}>
+          <AppIcon name={icon} size={20} color="secondaryText" />
+          <AppText variant="label" style={layoutStyles.fill}>
+            {text}
+          </AppText>
+        </View>
       ))}
     </ConfirmDialog>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Notice } from '../../../components/common/Notice';
 import { useSaveSettings, useSettings } from '../../../hooks/useSettings';
@@ -14,7 +14,7 @@ export function DisclaimerNotice() {
     return null;
   }
   return (
-    <View style={styles.container}>
+    <ScrollView style={styles.container}>
       <Notice
         tone="primary"
         text={t('common.disclaimer')}
@@ -23,10 +23,11 @@ export function DisclaimerNotice() {
           onPress: () => void saveSettings({ disclaimerAccepted: true }),
         }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
+  // With large text the notice scrolls, so that the projects stay reachable.
+  container: { flexGrow: 0, maxHeight: '40%', marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
 });

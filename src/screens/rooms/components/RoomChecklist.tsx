@@ -45,6 +45,9 @@ export function RoomChecklist({
     [buildingId, setAssetStatus],
   );
 
+  const addAsset = (roomId: string) =>
+    navigation.navigate('AddAssetToRoom', { buildingId, roomId });
+
   const header = (
     <View style={layoutStyles.listHeader}>
       <StatusProgressBar counts={counts} />
@@ -52,12 +55,13 @@ export function RoomChecklist({
       <SectionHeader
         title={joinDetails([t('assets.title'), formatNumber(assetCount)])}
         action={
-          room && (
+          room &&
+          assetCount > 0 && (
             <AppButton
               variant="text"
               icon="plus"
               label={t('rooms.addAsset')}
-              onPress={() => navigation.navigate('AddAssetToRoom', { buildingId, roomId: room.id })}
+              onPress={() => addAsset(room.id)}
             />
           )
         }
@@ -87,7 +91,14 @@ export function RoomChecklist({
             illustration="assets"
             title={t('rooms.noAssetsTitle')}
             message={t('rooms.noAssetsMessage')}
-          />
+          >
+            <AppButton
+              variant="tonal"
+              icon="plus"
+              label={t('assets.add')}
+              onPress={() => addAsset(room.id)}
+            />
+          </EmptyState>
         ) : (
           <EmptyState
             illustration="success"
