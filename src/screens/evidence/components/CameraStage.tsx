@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../../components/common/AppButton';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { useCameraPermission } from '../../../hooks/evidence/useCameraPermission';
+import { MediaScreen } from './MediaScreen';
+import { Viewfinder, type ViewfinderProps } from './Viewfinder';
+
+/** The viewfinder, or what keeps it from showing. */
+export function CameraStage(viewfinderProps: Omit<ViewfinderProps, 'onError'>) {
+  const { title } = viewfinderProps;
+  const { t } = useTranslation();
+  const { permission, requestPermission, openSettings } = useCameraPermission();
+  const [hasCameraError, setHasCameraError] = useState(false);
+
+  if (permission === undefined) {
+    return <MediaScreen title={title} />;
+  }
+
+  if (permission !== 'granted') {
+    const isRequestable = permission === 'requestable';
+    return (
+      <Screen title={title} leadingButton="close">
+        <EmptyState
+          illustration={isRequestable ? 'camera' : 'cameraBlocked'}
+          title={t(`evidence.permissionTitle.${permission}`)}
+          message={t(`evidence.permissionMessage.${permission}`)}
+        >
+          {isRequestable && (
+            <AppButton
+              icon="camera"
+              label={t('evidence.allowCamera')}
+              onPress={requestPermission}
+            />
+          )}
+          <AppButton
+            variant={isRequestable ? 'text' : 'primary'}
+            label={t('evidence.openSettings')}
+            onPress={openSettings}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  if (hasCameraError) {
+    return (
+      <Screen title={title} leadingButton="close">
+        <EmptyState
+          illustration="cameraBlocked"
+          title={t('evidence.cameraErrorTitle')}
+          message={t('evidence.cameraErrorMessage')}
+        >
+          <AppButton label={t('common.tryAgain')} onPress={() => setHasCameraError(false)} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return <Viewfinder {...viewfinderProps} onError={() => setHasCameraError(true)} />;
+}

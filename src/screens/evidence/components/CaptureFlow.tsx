@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import type { EvidenceKind } from '../../../domain/entities';
+import type { PendingCapture } from '../../../hooks/evidence/useCaptureReview';
+import type { CaptureTarget } from '../../../hooks/evidence/useDrafts';
+import { joinDetails } from '../../../i18n/formatters';
+import type { CameraSettings } from './cameraSettings';
+import { CameraStage } from './CameraStage';
+import { CaptureReview } from './CaptureReview';
+
+interface CaptureFlowProps {
+  target: CaptureTarget;
+  initialMode: EvidenceKind;
+}
+
+/** Alternates between the camera and the review of its last capture. */
+export function CaptureFlow({ target, initialMode }: CaptureFlowProps) {
+  const [capture, setCapture] = useState<PendingCapture | null>(target.interruptedDraft);
+  const [settings, setSettings] = useState<CameraSettings>({
+    mode: initialMode,
+    isTorchOn: false,
+    zoom: 0,
+  });
+  const title = joinDetails([target.asset?.code, target.room.name]);
+
+  return capture === null ? (
+    <CameraStage
+      title={title}
+      settings={settings}
+      onSettingsChange={setSettings}
+      onCaptured={setCapture}
+    />
+  ) : (
+    <CaptureReview
+      title={title}
+      target={target}
+      capture={capture}
+      onReturnToCamera={() => setCapture(null)}
+    />
+  );
+}
