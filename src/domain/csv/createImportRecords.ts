@@ -44,6 +44,7 @@ export function* createImportRecords(
     updatedAssets: [],
     statusChangedAssets: [],
   };
+  const emptyAsset = createEmptyAsset({ id: '', buildingId, source: 'import' }, now);
   const newRoomIds = new Map<PlannedRoom, string>();
   const getRoomId = (room: PlannedRoom | null) => room && (room.id ?? newRoomIds.get(room) ?? null);
 
@@ -55,11 +56,16 @@ export function* createImportRecords(
   }
 
   function addAsset({ values, room, extra }: PlannedAddition): void {
-    const asset = createEmptyAsset({ id: createId(), buildingId, source: 'import' }, now);
-    const confirmation = createStatusConfirmation(values.status ?? 'open', now);
-    records.newAssets.push(
-      Object.assign(asset, values, confirmation, { roomId: getRoomId(room), extra }),
-    );
+    const { statusConfirmedAt } = createStatusConfirmation(values.status ?? 'open', now);
+    const roomId = getRoomId(room);
+    records.newAssets.push({
+      ...emptyAsset,
+      ...values,
+      id: createId(),
+      statusConfirmedAt,
+      roomId,
+      extra,
+    });
   }
 
   function updateAsset({ asset, changes }: PlannedMatch): void {

@@ -32,12 +32,13 @@ function cleanCell(rawCell: string): string {
   }
 }
 
-function createRow(record: string[], rowNumber: number): CsvRow {
-  const cells = record.map(cleanCell);
-  while (cells[cells.length - 1] === '') {
+/** Returns null for an empty record. A spreadsheet can save a million of them. */
+function createRow(record: string[], rowNumber: number): CsvRow | null {
+  const cells = record.some(Boolean) ? record.map(cleanCell) : [];
+  while (cells.length > 0 && cells[cells.length - 1] === '') {
     cells.pop();
   }
-  return { rowNumber, cells, cellCount: record.length };
+  return cells.length === 0 ? null : { rowNumber, cells, cellCount: record.length };
 }
 
 /** papaparse recognizes an opening quote only as the first character of a cell. */
@@ -101,7 +102,7 @@ export function* parseRows(
     const { records, errorCode, remainder } = parseChunk(chunk, delimiter);
     for (const record of records) {
       const row = createRow(record, rowNumber++);
-      if (row.cells.length > 0 && !visitRow(row)) {
+      if (row !== null && !visitRow(row)) {
         return null;
       }
     }

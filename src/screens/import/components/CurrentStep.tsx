@@ -15,12 +15,12 @@ interface CurrentStepProps extends StepProps {
 
 export function CurrentStep({ onDone, onViewAssets, ...stepProps }: CurrentStepProps) {
   const step = useImportWizardStore((state) => state.step);
-  const task = useImportWizardStore((state) => state.task);
+  const visibleTask = useImportWizardStore(({ task }) => (task?.fraction === null ? null : task));
   const source = useImportWizardStore((state) => state.source);
   const plan = useImportWizardStore((state) => state.plan);
 
-  if (task !== null && task.fraction !== null) {
-    return <ProgressStep header={stepProps.header} task={task} />;
+  if (visibleTask !== null) {
+    return <ProgressStep header={stepProps.header} task={visibleTask} />;
   }
   if (source === null) {
     return <StartStep {...stepProps} />;

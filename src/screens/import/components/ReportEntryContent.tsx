@@ -46,7 +46,12 @@ export function ReportEntryContent({ entry }: { entry: ReportEntry }) {
       return renderMessage(entry.warning.rowNumber, formatWarning(t, entry.warning, today));
     case 'newRooms':
       return (
-        <IconLabel icon="door" text={formatRoom(t, entry.room)} color="text" numberOfLines={0} />
+        <IconLabel
+          icon="map-marker-outline"
+          text={formatRoom(t, entry.room)}
+          color="text"
+          numberOfLines={0}
+        />
       );
     case 'updates':
       return (
