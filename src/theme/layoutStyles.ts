@@ -9,6 +9,7 @@ export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   spacedRow: {
     flexDirection: 'row',
     alignItems: 'center',

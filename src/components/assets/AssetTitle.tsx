@@ -15,9 +15,7 @@ interface AssetTitleProps {
 export function AssetTitle({ asset, children }: AssetTitleProps) {
   return (
     <View style={layoutStyles.fill}>
-      <AppText variant="code" numberOfLines={1} ellipsizeMode="middle">
-        {asset.code}
-      </AppText>
+      <AppText variant="code">{asset.code}</AppText>
       <AppText variant="title" numberOfLines={2}>
         {asset.name}
       </AppText>

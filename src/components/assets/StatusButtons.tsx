@@ -26,6 +26,7 @@ export function StatusButtons({ currentStatus, disabled, onSelect }: StatusButto
     <View style={styles.row}>
       {CONFIRMED_STATUSES.map((status) => {
         const isCurrent = status === currentStatus;
+        const label = t(`status.${status}`);
         const tone = STATUS_TONES[status];
         const colorStyle = isCurrent
           ? { backgroundColor: colors[tone], borderColor: colors[tone] }
@@ -33,7 +34,7 @@ export function StatusButtons({ currentStatus, disabled, onSelect }: StatusButto
         return (
           <Touchable
             key={status}
-            aria-label={t(`status.${status}`)}
+            aria-label={label}
             aria-selected={isCurrent}
             disabled={disabled}
             // A repeated tap must not replace the time stamp or the change that Undo reverts.
@@ -46,11 +47,13 @@ export function StatusButtons({ currentStatus, disabled, onSelect }: StatusButto
             />
             <AppText
               variant="chip"
+              numberOfLines={label.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
               color={isCurrent ? 'background' : 'text'}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={layoutStyles.centeredText}
             >
-              {t(`status.${status}`)}
+              {label}
             </AppText>
           </Touchable>
         );
@@ -60,14 +63,15 @@ export function StatusButtons({ currentStatus, disabled, onSelect }: StatusButto
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: 6 },
   button: {
     flex: 1,
     minHeight: 64,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
-    padding: 2,
+    paddingHorizontal: 2,
+    paddingTop: 9,
+    paddingBottom: 6,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },

@@ -20,12 +20,11 @@ export function FilterChip({ label, valueText, onPress, onClear }: FilterChipPro
   const styles = useStyles();
   const { t } = useTranslation();
   const isActive = valueText !== undefined;
-  const text = isActive ? `${label}: ${valueText}` : label;
 
   return (
     <View style={[styles.chip, isActive && styles.active]}>
       <Touchable
-        aria-label={text}
+        aria-label={isActive ? `${label}: ${valueText}` : label}
         onPress={onPress}
         style={[styles.main, !isActive && styles.inactiveMain]}
       >
@@ -36,7 +35,7 @@ export function FilterChip({ label, valueText, onPress, onClear }: FilterChipPro
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={layoutStyles.shrink}
         >
-          {text}
+          {valueText ?? label}
         </AppText>
         {!isActive && <AppIcon name="chevron-down" size={16} color="text" />}
       </Touchable>

@@ -40,7 +40,13 @@ export function ScreenHeader({
             onPress={onLeadingPress ?? (() => navigation.goBack())}
           />
         )}
-        <View style={[layoutStyles.fill, leadingButton === 'none' && styles.titleIndent]}>
+        <View
+          style={[
+            layoutStyles.fill,
+            !actions && styles.titleEnd,
+            leadingButton === 'none' && styles.titleIndent,
+          ]}
+        >
           <AppText
             role="heading"
             variant="header"
@@ -69,5 +75,6 @@ export function ScreenHeader({
 const useStyles = createThemedStyles((colors) => ({
   border: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  titleEnd: { paddingRight: SPACING.md },
   titleIndent: { paddingLeft: SPACING.md },
 }));

@@ -6,6 +6,7 @@ export default {
   emptyTitle: 'No assets yet',
   emptyMessage: 'Import the asset list from a CSV file, or add assets one by one.',
   searchPlaceholder: 'Search code, name or type',
+  matchCount: '{{matchCount, number}} of {{assetCount, number}}',
   noResultsTitle: 'No matching assets',
   noResultsMessage: 'Check the spelling or remove a filter.',
   showAll: 'Show all assets',

@@ -7,6 +7,7 @@ export default {
   emptyMessage:
     'Importeer de installatielijst uit een CSV-bestand of voeg installaties één voor één toe.',
   searchPlaceholder: 'Zoek op code, naam of soort',
+  matchCount: '{{matchCount, number}} van {{assetCount, number}}',
   noResultsTitle: 'Geen installaties gevonden',
   noResultsMessage: 'Controleer de spelling of verwijder een filter.',
   showAll: 'Alle installaties tonen',

@@ -32,6 +32,11 @@ export function AssetsScreen({ navigation, route }: ScreenProps<'Assets'>) {
 
   const building = buildingQuery.data;
   const assetCount = building ? calculateProgress(building).assetCount : 0;
+  const matchCount = list.query.data?.totalCount ?? assetCount;
+  const countText =
+    matchCount === assetCount
+      ? formatNumber(assetCount)
+      : t('assets.matchCount', { matchCount, assetCount });
   const addAsset = () => navigation.navigate('NewAsset', { buildingId });
 
   const emptyState = (
@@ -91,7 +96,7 @@ export function AssetsScreen({ navigation, route }: ScreenProps<'Assets'>) {
     <AssetListScreen
       list={list}
       title={t('assets.title')}
-      subtitle={building && joinDetails([building.name, formatNumber(assetCount)])}
+      subtitle={building && joinDetails([countText, building.name])}
       actions={
         assetCount > 0 && (
           <AppIconButton

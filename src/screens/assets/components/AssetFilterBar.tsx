@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
 import { FilterChip } from '../../../components/common/FilterChip';
 import { SearchField } from '../../../components/common/SearchField';
 import { OptionPickerDialog } from '../../../components/dialogs/OptionPickerDialog';
@@ -10,7 +9,6 @@ import { RoomPickerDialog } from '../../../components/rooms/RoomPickerDialog';
 import { ASSET_STATUSES } from '../../../domain/entities';
 import type { AssetList } from '../../../hooks/assets/useAssetList';
 import { useRoom } from '../../../hooks/rooms/useRooms';
-import { useFormatters } from '../../../hooks/useFormatters';
 import type { AssetCriteria } from '../../../store/useAssetListStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { DistinctValuePickerDialog } from './DistinctValuePickerDialog';
@@ -18,10 +16,8 @@ import { DistinctValuePickerDialog } from './DistinctValuePickerDialog';
 export function AssetFilterBar({ list }: { list: AssetList }) {
   const { buildingId, searchText = '', status, roomId, type } = list.filter;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const room = useRoom(roomId ?? null).data;
   const [openPicker, setOpenPicker] = useState<'status' | 'room' | 'type' | null>(null);
-  const matchCount = list.query.data?.totalCount ?? 0;
 
   const closePicker = () => setOpenPicker(null);
   function applyCriteria(changes: AssetCriteria) {
@@ -36,39 +32,25 @@ export function AssetFilterBar({ list }: { list: AssetList }) {
         value={searchText}
         onChangeText={(text) => list.updateCriteria({ searchText: text })}
       />
-      <View style={layoutStyles.row}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={layoutStyles.row}
-        >
-          <FilterChip
-            label={t('fields.status')}
-            valueText={status && t(`status.${status}`)}
-            onPress={() => setOpenPicker('status')}
-            onClear={() => applyCriteria({ status: undefined })}
-          />
-          <FilterChip
-            label={t('fields.room')}
-            valueText={roomId === null ? t('common.noRoom') : room?.name}
-            onPress={() => setOpenPicker('room')}
-            onClear={() => applyCriteria({ roomId: undefined })}
-          />
-          <FilterChip
-            label={t('fields.type')}
-            valueText={type}
-            onPress={() => setOpenPicker('type')}
-            onClear={() => applyCriteria({ type: undefined })}
-          />
-        </ScrollView>
-        <AppText
-          variant="secondary"
-          aria-live="polite"
-          aria-label={t('common.assetCount', { count: matchCount })}
-        >
-          {formatNumber(matchCount)}
-        </AppText>
+      <View style={layoutStyles.wrappingRow}>
+        <FilterChip
+          label={t('fields.status')}
+          valueText={status && t(`status.${status}`)}
+          onPress={() => setOpenPicker('status')}
+          onClear={() => applyCriteria({ status: undefined })}
+        />
+        <FilterChip
+          label={t('fields.room')}
+          valueText={roomId === null ? t('common.noRoom') : room?.name}
+          onPress={() => setOpenPicker('room')}
+          onClear={() => applyCriteria({ roomId: undefined })}
+        />
+        <FilterChip
+          label={t('fields.type')}
+          valueText={type}
+          onPress={() => setOpenPicker('type')}
+          onClear={() => applyCriteria({ type: undefined })}
+        />
       </View>
 
       {openPicker === 'status' && (

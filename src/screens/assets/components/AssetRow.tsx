@@ -33,12 +33,7 @@ export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
       {isSelected !== undefined && <CheckboxIcon isChecked={isSelected} />}
       <View style={layoutStyles.fill}>
         <View style={layoutStyles.spacedRow}>
-          <AppText
-            variant="code"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            style={layoutStyles.shrink}
-          >
+          <AppText variant="code" style={layoutStyles.shrink}>
             {asset.code}
           </AppText>
           <StatusChip status={asset.status} />

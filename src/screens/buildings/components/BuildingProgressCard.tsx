@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.md,
   },
 });

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { Notice } from '../../../components/common/Notice';
+import { AppButton } from '../../../components/common/AppButton';
+import { AppText } from '../../../components/common/AppText';
 import { useSaveSettings, useSettings } from '../../../hooks/useSettings';
-import { SPACING } from '../../../theme/dimensions';
+import { RADIUS, SPACING } from '../../../theme/dimensions';
+import { createThemedStyles } from '../../../theme/themedStyles';
 
 export function DisclaimerNotice() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { disclaimerAccepted } = useSettings();
   const saveSettings = useSaveSettings();
@@ -14,20 +17,33 @@ export function DisclaimerNotice() {
     return null;
   }
   return (
-    <ScrollView style={styles.container}>
-      <Notice
-        tone="primary"
-        text={t('common.disclaimer')}
-        action={{
-          label: t('projects.acceptDisclaimer'),
-          onPress: () => void saveSettings({ disclaimerAccepted: true }),
-        }}
+    <View style={styles.notice}>
+      <ScrollView>
+        <AppText variant="secondary" color="primary">
+          {t('common.disclaimer')}
+        </AppText>
+      </ScrollView>
+      <AppButton
+        variant="text"
+        icon="check"
+        label={t('projects.acceptDisclaimer')}
+        onPress={() => saveSettings({ disclaimerAccepted: true })}
+        style={styles.button}
       />
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // With large text the notice scrolls, so that the projects stay reachable.
-  container: { flexGrow: 0, maxHeight: '40%', marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-});
+const useStyles = createThemedStyles((colors) => ({
+  // With large text the disclaimer scrolls, so that the projects stay reachable.
+  notice: {
+    maxHeight: '40%',
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.primaryContainer,
+  },
+  button: { alignSelf: 'flex-end', marginTop: -SPACING.sm },
+}));

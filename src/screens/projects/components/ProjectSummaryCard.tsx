@@ -56,5 +56,11 @@ export function ProjectSummaryCard({ project, buildings }: ProjectSummaryCardPro
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginTop: SPACING.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 20,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.sm,
+  },
 });

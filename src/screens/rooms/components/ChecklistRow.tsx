@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type AssetRowProps, getRowPressProps } from '../../../components/assets/assetRowProps';
 import { AssetTitle } from '../../../components/assets/AssetTitle';
@@ -18,6 +18,8 @@ import { useColors } from '../../../theme/themedStyles';
 import { STATUS_TONES } from '../../../theme/tones';
 
 const BUTTON_GAP = 6;
+/** In dp at font scale 1. On a narrower screen the buttons go below the title. */
+const MIN_SINGLE_LINE_WIDTH = 320;
 
 interface ChecklistRowProps extends AssetRowProps {
   onConfirm: (asset: AssetListItem, status: ConfirmedStatus) => Promise<unknown>;
@@ -31,6 +33,8 @@ export const ChecklistRow = memo(function ChecklistRow({
   const { t } = useTranslation();
   const colors = useColors();
   const { runAction: confirmStatus } = useExclusiveAction(onConfirm);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const isSelecting = isSelected !== undefined;
 
   return (
@@ -38,14 +42,14 @@ export const ChecklistRow = memo(function ChecklistRow({
       <Touchable
         {...getRowPressProps(rowProps)}
         aria-label={[asset.code, asset.name, t(`status.${asset.status}`)].join(', ')}
-        style={styles.title}
+        style={[styles.title, isStacked && styles.stackedTitle]}
       >
         {isSelecting && <CheckboxIcon isChecked={isSelected} />}
         <AssetTitle asset={asset} />
         {isSelecting && <StatusChip status={asset.status} />}
       </Touchable>
       {!isSelecting && (
-        <View style={styles.statusArea}>
+        <View style={[styles.statusArea, isStacked && styles.stackedStatusArea]}>
           {asset.status === 'open' ? (
             CONFIRMED_STATUSES.map((status) => (
               <Touchable
@@ -73,7 +77,14 @@ export const ChecklistRow = memo(function ChecklistRow({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: SPACING.sm, padding: 0, paddingRight: 10 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginBottom: SPACING.sm,
+    padding: 0,
+    paddingRight: 10,
+  },
   title: {
     flex: 1,
     minHeight: 68,
@@ -84,6 +95,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  stackedTitle: { flexBasis: '100%' },
+  stackedStatusArea: { height: MIN_TOUCH_SIZE, marginBottom: SPACING.sm },
   // The fixed width keeps the row's height when a chip replaces the buttons. The area itself
   // ignores presses, so the second tap of a double tap does not open the asset.
   statusArea: {
