@@ -36,6 +36,8 @@ defineScene('backup and restore @main', 'demo', async (app) => {
   ]);
   await app.saveScreenshot('backup-shared');
   await app.tapButton(t('backup.sharedConfirm'));
+  await app.waitForText(t('backup.stored'));
+  await app.getByText(t('backup.stored')).waitFor({ state: 'hidden' });
 
   await app.tapText(t('projects.restoreBackup'));
   await app.saveScreenshot('restore');

@@ -1,4 +1,4 @@
-import { insertRows } from '../../src/database/bulkWrite';
+import { insertDraft } from '../../src/database/evidence/draftRepository';
 import { insertImportRuns } from '../../src/database/import-runs/importRunRepository';
 import { createMediaPaths } from '../../src/domain/storagePaths';
 import { readFromFile } from '../../src/services/archive/fileStreams';
@@ -33,12 +33,7 @@ async function seedDraft({ database, files, createId }: TestContext, roomId, ass
   const draft = { id, roomId, assetId, kind: 'photo', ...paths, durationSec: null, capturedAt };
   await files.writeFile(files.getDocumentUri(paths.filePath), 'draft');
   await files.writeFile(files.getDocumentUri(paths.thumbPath), 'draft thumbnail');
-  const table = {
-    tableName: 'evidenceDrafts',
-    columns: Object.keys(draft),
-    createRow: (row) => row,
-  };
-  await database.write((transaction) => insertRows(transaction, table, [draft]));
+  await database.write((transaction) => insertDraft(transaction, draft));
 }
 
 /** Returns a test context with one project that has a row in every table. */

@@ -2,28 +2,13 @@ import type { BuildingRows } from '../../domain/backup/backupFormat';
 import type { Building, EvidenceDraft, Project } from '../../domain/entities';
 import { insertAssets } from '../assets/assetRepository';
 import { insertBuildings } from '../buildings/buildingRepository';
-import { insertRows } from '../bulkWrite';
 import type { Reader, Transaction } from '../database';
+import { insertDraft } from '../evidence/draftRepository';
 import { insertEvidence, insertEvidenceLinks } from '../evidence/evidenceTable';
 import { getBuildingSurvey } from '../handover/surveyQueries';
 import { insertImportRuns, listImportRuns } from '../import-runs/importRunRepository';
 import { insertRooms } from '../rooms/roomRepository';
 import { JSON_LIST } from '../sqlFragments';
-
-const DRAFT_TABLE = {
-  tableName: 'evidenceDrafts',
-  columns: [
-    'id',
-    'roomId',
-    'assetId',
-    'kind',
-    'filePath',
-    'thumbPath',
-    'durationSec',
-    'capturedAt',
-  ] as const,
-  createRow: (draft: EvidenceDraft) => draft,
-};
 
 /** In creation order. */
 export function listProjects(reader: Reader): Promise<Project[]> {
@@ -63,6 +48,8 @@ export async function insertBuildingRows(
   await insertAssets(transaction, rows.assets);
   await insertEvidence(transaction, rows.evidence);
   await insertEvidenceLinks(transaction, rows.links);
-  await insertRows(transaction, DRAFT_TABLE, rows.drafts);
+  for (const draft of rows.drafts) {
+    await insertDraft(transaction, draft);
+  }
   await insertImportRuns(transaction, rows.importRuns);
 }

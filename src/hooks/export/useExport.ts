@@ -48,7 +48,7 @@ export function useExport({ format, scope, delimiter }: ExportRequest) {
   const language = useLanguage();
   const { t } = useTranslation();
   const { runningTask, runDiscardableTask } = useCancellableTask();
-  const deliverFile = useFileDelivery();
+  const { deliverFile, isSaving } = useFileDelivery();
   const showTaskError = useTaskErrorSnackbar();
   const [incompleteExport, setIncompleteExport] = useState<IncompleteExport | null>(null);
   // Both buttons share this guard, which also outlives the progress screen that replaces them.
@@ -109,5 +109,5 @@ export function useExport({ format, scope, delimiter }: ExportRequest) {
     }
   }
 
-  return { exportTo, runningTask, incompleteExport };
+  return { exportTo, runningTask, isSaving, incompleteExport };
 }

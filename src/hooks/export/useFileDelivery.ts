@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OutgoingFile } from '../../device/documents';
@@ -9,13 +10,19 @@ export type Destination = 'shareSheet' | 'directory';
 /** The share sheet does not report whether the user shared the file or cancelled. */
 type DeliveryOutcome = 'shareSheetClosed' | 'saved' | 'cancelled' | 'failed';
 
-/** Returns a function that hands a file to the user. It shows a failure, and never rejects. */
 export function useFileDelivery() {
   const { documents } = useServiceContext();
   const { t } = useTranslation();
+  // Copying a large archive to a directory takes a while after the picker has closed.
+  const [isSaving, setIsSaving] = useState(false);
 
-  return async (file: OutgoingFile, destination: Destination): Promise<DeliveryOutcome> => {
+  /** Hands the file to the user. It shows a failure, and never rejects. */
+  async function deliverFile(
+    file: OutgoingFile,
+    destination: Destination,
+  ): Promise<DeliveryOutcome> {
     const { name, uri, mimeType } = file;
+    setIsSaving(destination === 'directory');
     try {
       if (destination === 'shareSheet') {
         await documents.shareFile({ name, uri, mimeType });
@@ -26,6 +33,10 @@ export function useFileDelivery() {
       const text = destination === 'shareSheet' ? t('export.shareFailed') : t('export.saveFailed');
       showSnackbar({ text, isError: true });
       return 'failed';
+    } finally {
+      setIsSaving(false);
     }
-  };
+  }
+
+  return { deliverFile, isSaving };
 }

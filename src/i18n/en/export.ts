@@ -27,6 +27,7 @@ export default {
   noAssets: 'There are no assets yet, so the asset list will be empty.',
   generate: 'Generate',
   saveToDirectory: 'Save to a folder',
+  saving: 'Saving…',
   saved: 'Saved as {{name}}',
   failed: 'Could not create the file. Check the free space and try again.',
   insufficientSpace: 'Not enough free space. Free up {{size}} and try again.',

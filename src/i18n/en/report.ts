@@ -38,7 +38,7 @@ export default {
   register: 'Asset register',
   brandAndModel: 'Brand and model',
   serialNumber: 'S/N',
-  installYear: 'Installed',
+  installYear: 'Year',
   noFloor: 'No floor recorded',
   otherAssets: 'Other assets',
   noAssets: 'No assets recorded.',

@@ -27,6 +27,7 @@ export default {
   noAssets: 'Er zijn nog geen installaties, dus de lijst blijft leeg.',
   generate: 'Genereren',
   saveToDirectory: 'Opslaan in een map',
+  saving: 'Bezig met opslaan…',
   saved: 'Opgeslagen als {{name}}',
   failed: 'Het bestand maken is mislukt. Controleer de vrije opslag en probeer het opnieuw.',
   insufficientSpace: 'Te weinig vrije opslag. Maak {{size}} vrij en probeer het opnieuw.',

@@ -47,7 +47,7 @@ export default {
   register: 'Installatieregister',
   brandAndModel: 'Merk en model',
   serialNumber: 'Serienr.',
-  installYear: 'Bouwjaar',
+  installYear: 'Jaar',
   noFloor: 'Geen verdieping vastgelegd',
   otherAssets: 'Overige installaties',
   noAssets: 'Geen installaties vastgelegd.',

@@ -27,7 +27,7 @@ export function StoreBackupStep({ backup }: { backup: Backup }) {
   const { formatByteCount } = useFormatters();
   const navigation = useNavigation();
   const guard = useLeaveGuard(true);
-  const deliverFile = useFileDelivery();
+  const { deliverFile, isSaving } = useFileDelivery();
   const markBackupStored = useMarkBackupStored();
   const [isConfirmingShare, setIsConfirmingShare] = useState(false);
 
@@ -35,8 +35,11 @@ export function StoreBackupStep({ backup }: { backup: Backup }) {
     if ((await markBackupStored()).isOk) {
       showSnackbar({ text: t('backup.stored') });
     }
-    guard.allowLeave();
-    navigation.goBack();
+    // The user may have left while a large file was being saved.
+    if (navigation.isFocused()) {
+      guard.allowLeave();
+      navigation.goBack();
+    }
   }
 
   async function storeBackup(destination: Destination) {
@@ -54,13 +57,14 @@ export function StoreBackupStep({ backup }: { backup: Backup }) {
         <StackedActions>
           <AppButton
             icon="folder-download-outline"
-            label={t('export.saveToDirectory')}
+            label={isSaving ? t('export.saving') : t('export.saveToDirectory')}
             onPress={() => storeBackup('directory')}
           />
           <AppButton
             variant="text"
             icon="export-variant"
             label={t('backup.share')}
+            disabled={isSaving}
             onPress={() => storeBackup('shareSheet')}
           />
         </StackedActions>

@@ -28,7 +28,11 @@ export function ExportForm({ overview }: { overview: ExportOverview }) {
   const scope: ExportScope = isProjectScope
     ? { kind: 'project', projectId: building.projectId }
     : { kind: 'building', buildingId: building.id };
-  const { exportTo, runningTask, incompleteExport } = useExport({ format, scope, delimiter });
+  const { exportTo, runningTask, isSaving, incompleteExport } = useExport({
+    format,
+    scope,
+    delimiter,
+  });
   const header = { title: t('export.title'), subtitle: building.name };
 
   // A CSV file is ready before a progress screen could be read, so its button shows the progress.
@@ -52,12 +56,13 @@ export function ExportForm({ overview }: { overview: ExportOverview }) {
           <AppButton
             icon="export-variant"
             label={t('export.generate')}
+            disabled={isSaving}
             onPress={() => exportTo('shareSheet')}
           />
           <AppButton
             variant="text"
             icon="folder-download-outline"
-            label={t('export.saveToDirectory')}
+            label={isSaving ? t('export.saving') : t('export.saveToDirectory')}
             onPress={() => exportTo('directory')}
           />
         </StackedActions>

@@ -49,9 +49,11 @@ export function renderCover(
   );
   return markup`<div class="cover">
       <p class="brand">${t('common.appName')}</p>${SKYLINE}
-      <p class="kind">${t('report.title')}</p>
-      <h1>${survey.project.name}</h1>
-      <p class="scope">${scope}</p>
+      <div class="heading">
+        <p class="kind">${t('report.title')}</p>
+        <h1>${survey.project.name}</h1>
+        <p class="scope">${scope}</p>
+      </div>
     </div>
     ${renderFacts(texts, survey, today)}${renderColumns(tiles)}`;
 }

@@ -7,7 +7,6 @@ import { countPhotos, renderPhotoGrid } from './renderPhotos';
 import {
   renderColumns,
   renderCondition,
-  renderNotes,
   renderRow,
   renderSecondaryLine,
   renderStatus,
@@ -33,18 +32,21 @@ function renderFindingTable<Item extends LocatedAsset>(
   const { t } = texts;
   const columns: TableColumn[] = [
     [t('fields.code'), 13],
-    [t('report.asset'), 30],
-    [t('report.location'), 25],
-    [detailHeaders[0], 15],
+    [t('report.asset'), 25],
+    [t('report.location'), 28],
+    [detailHeaders[0], 17],
     [detailHeaders[1], 17],
   ];
   const rows = items.map((item) =>
-    renderRow([
-      item.asset.code,
-      [item.asset.name, renderNotes(item.asset)],
-      [texts.formatRoom(item.room), renderSecondaryLine(texts.formatBuilding(item.building))],
-      ...renderDetails(item),
-    ]),
+    renderRow(
+      [
+        item.asset.code,
+        [item.asset.name, renderSecondaryLine(item.asset.type)],
+        [texts.formatRoom(item.room), renderSecondaryLine(texts.formatBuilding(item.building))],
+        ...renderDetails(item),
+      ],
+      item.asset.notes,
+    ),
   );
   return renderTable(columns, rows);
 }
@@ -69,8 +71,8 @@ export function createFindingGroups(
   const notFoundTable = renderFindingTable(
     texts,
     findings.notFound,
-    [t('fields.type'), t('report.brandAndModel')],
-    ({ asset }) => [asset.type, joinDetails([asset.brand, asset.model])],
+    [t('report.brandAndModel'), t('fields.serialNumber')],
+    ({ asset }) => [joinDetails([asset.brand, asset.model]), asset.serialNumber],
   );
   const overdueTable = renderFindingTable(
     texts,

@@ -7,7 +7,6 @@ import { joinDetails } from '../../../i18n/formatters';
 import { formatFloor } from '../../../i18n/labels';
 import {
   renderCondition,
-  renderNotes,
   renderRow,
   renderSecondaryLine,
   renderStatus,
@@ -18,17 +17,20 @@ import type { ReportTexts } from './reportTexts';
 
 function renderAssetRow(texts: ReportTexts, asset: Asset): Markup {
   const { code, name, type, brand, model, serialNumber, installYear } = asset;
-  return renderRow([
-    code,
-    [name, renderSecondaryLine(type), renderNotes(asset)],
+  return renderRow(
     [
-      joinDetails([brand, model]),
-      renderSecondaryLine(serialNumber && `${texts.serialNumberLabel} ${serialNumber}`),
+      code,
+      [name, renderSecondaryLine(type)],
+      [
+        joinDetails([brand, model]),
+        renderSecondaryLine(serialNumber && `${texts.serialNumberLabel} ${serialNumber}`),
+      ],
+      installYear,
+      renderCondition(texts, asset),
+      renderStatus(texts, asset),
     ],
-    installYear,
-    renderCondition(texts, asset),
-    renderStatus(texts, asset),
-  ]);
+    asset.notes,
+  );
 }
 
 /** Each room is a table, so that its name and headers stay near even where headers do not repeat. */
@@ -36,10 +38,10 @@ function* renderBuilding(texts: ReportTexts, survey: BuildingSurvey): Steps<Cont
   const { t } = texts;
   const columns: TableColumn[] = [
     [t('fields.code'), 13],
-    [t('report.asset'), 27],
+    [t('report.asset'), 28],
     [t('report.brandAndModel'), 21],
-    [t('report.installYear'), 8.5],
-    [t('fields.condition'), 13.5],
+    [t('report.installYear'), 7],
+    [t('fields.condition'), 14],
     [t('fields.status'), 17],
   ];
   const { floors, assetsWithoutRoom } = groupRegister(survey);

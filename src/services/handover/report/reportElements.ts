@@ -32,18 +32,18 @@ export function renderSecondaryLine(text: string | null): Content {
   return Boolean(text) && markup`<div class="secondary">${text}</div>`;
 }
 
-export function renderNotes({ notes }: Asset): Content {
-  return notes !== null && markup`<div class="notes">${notes}</div>`;
-}
-
 export function renderColumns(cells: Content[], className = ''): Markup {
   const columns = cells.map((cell) => markup`<div class="column">${cell}</div>`);
   return markup`<div class="columns ${className}">${columns}</div>`;
 }
 
-/** The first cell is the row's key, such as an asset code. */
-export function renderRow([key = null, ...cells]: Content[]): Markup {
-  return markup`<tr><td class="code">${key}</td>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
+/** The first cell is the row's key, such as an asset code. Notes span the other columns below. */
+export function renderRow([key = null, ...cells]: Content[], notes: string | null = null): Markup {
+  const otherCells = cells.map((cell) => markup`<td>${cell}</td>`);
+  const notesRow =
+    notes !== null &&
+    markup`<tr class="notes"><td></td><td colspan="${cells.length}">${notes}</td></tr>`;
+  return markup`<tbody><tr><td class="code">${key}</td>${otherCells}</tr>${notesRow}</tbody>`;
 }
 
 /** The headers, and the title when there is one, repeat on each page of the table. */
@@ -54,5 +54,5 @@ export function renderTable(columns: TableColumn[], rows: Markup[], title?: Cont
   return markup`<table class="assets">
     <colgroup>${columns.map(([, width]) => markup`<col style="width:${width}%">`)}</colgroup>
     <thead>${titleRow}<tr>${columns.map(([header]) => markup`<th>${header}</th>`)}</tr></thead>
-    <tbody>${rows}</tbody></table>`;
+    ${rows}</table>`;
 }

@@ -45,11 +45,11 @@ h2 + h3 { margin-top: 0; }
 h4 { margin: 5mm 0 2mm; font-size: 10pt; color: ${COLORS.primary}; }
 section { page-break-before: always; }
 section.continued { margin-top: 10mm; page-break-before: auto; }
-.unsplit, tr, .columns { page-break-inside: avoid; }
+.unsplit, .assets tbody, tr, .columns { page-break-inside: avoid; }
 .secondary, .intro { color: ${COLORS.secondaryText}; }
 .intro { margin-bottom: 2mm; }
 .code { font-weight: bold; color: ${COLORS.primary}; }
-.notes { white-space: pre-line; font-style: italic; }
+.notes td { padding-top: 0; white-space: pre-line; font-style: italic; }
 .number { text-align: right; }
 .tag { display: inline-block; padding: 0.2mm 1.6mm; border-radius: 1.5mm; font-weight: 600; }
 h3 .tag { margin-left: 1mm; font-size: 9pt; vertical-align: 1pt; }
@@ -63,7 +63,7 @@ ${TONE_RULES}
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; page-break-after: avoid; }
 th, td { padding: 1.2mm 1.8mm; text-align: left; vertical-align: top; }
-td { border-bottom: 0.5pt solid ${COLORS.divider}; }
+tr:last-child td, .legend td, .facts td { border-bottom: 0.5pt solid ${COLORS.divider}; }
 th { font-size: 7.5pt; color: ${COLORS.secondaryText}; background: ${COLORS.card}; }
 th.title { font-size: 9pt; color: ${COLORS.text}; background: ${COLORS.primaryContainer}; }
 th.title .secondary, .code .secondary { font-weight: normal; }
@@ -79,9 +79,10 @@ th.title .secondary, .code .secondary { font-weight: normal; }
 
 .cover { padding: 12mm 12mm 14mm; border-radius: 5mm; color: ${COLORS.onSummaryCard}; background: ${COLORS.summaryCard}; }
 .cover .brand { font-size: 14pt; font-weight: bold; }
-.cover svg { display: block; margin: 22mm 0 14mm auto; }
+.cover svg { display: block; margin: 4mm 0 4mm auto; }
+.cover .heading { display: table-cell; height: 58mm; vertical-align: bottom; word-break: break-word; }
 .cover .kind { font-size: 13pt; }
-.cover h1 { margin: 1mm 0 2mm; font-size: 26pt; line-height: 1.15; }
+.cover h1 { margin: 1mm 0 2mm; font-size: 24pt; line-height: 1.15; }
 .cover .scope { font-size: 15pt; }
 .facts { margin: 9mm 0; font-size: 10.5pt; }
 .facts td { padding: 2.5mm 1mm; }
