@@ -53,8 +53,9 @@ export function createInMemorySqlite(): SqliteAdapter {
   return {
     async openConnection() {
       const sqlJs = await (initSqlJs as InitSqlJsStatic)();
-      // Reopening from an export discards an uncommitted transaction, as a process restart does.
       const previousDatabase = database;
+      // A process restart discards an uncommitted transaction. SAVEPOINT begins one if none is open.
+      previousDatabase?.exec('SAVEPOINT reopen; ROLLBACK');
       database = new sqlJs.Database(previousDatabase?.export());
       previousDatabase?.close();
       return createConnection(getDatabase);
