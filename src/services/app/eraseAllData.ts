@@ -10,8 +10,15 @@ const ERASE_MARKER_PATH = 'erase-pending';
  * Commits to erasing all data; the caller then restarts the app, which deletes it. When this
  * rejects, nothing has changed.
  */
-export function beginErase({ files }: ServiceContext): Promise<void> {
-  return files.writeFile(files.getDocumentUri(ERASE_MARKER_PATH), '');
+export async function beginErase({ files }: ServiceContext): Promise<void> {
+  const markerUri = files.getDocumentUri(ERASE_MARKER_PATH);
+  try {
+    await files.writeFile(markerUri, '');
+  } catch (error) {
+    // A failed write can still create the file, which would erase the data at the next launch.
+    await files.deleteFile(markerUri);
+    throw error;
+  }
 }
 
 /** Deletes all data if an erase has begun. The database must be closed. */
