@@ -32,7 +32,7 @@ export function useLowFreeByteCount(): number | null {
 /** Shares the stored file itself, so that no copy outlives the deletion of the evidence. */
 export function useShareEvidence() {
   const { files } = useServiceContext();
-  const deliverFile = useFileDelivery();
+  const { deliverFile } = useFileDelivery();
 
   return ({ kind, filePath }: Pick<Evidence, 'kind' | 'filePath'>) => {
     const name = filePath.slice(filePath.lastIndexOf('/') + 1);

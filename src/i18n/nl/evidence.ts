@@ -51,7 +51,7 @@ export default {
   editTitle: 'Bewijs bewerken',
   category: 'Categorie',
   caption: 'Bijschrift',
-  linkToAssets: 'Koppelen aan installaties',
+  linkToAssets: 'Koppelen aan',
   scopeLabel: 'Waar zoeken',
   scope: { room: 'Deze ruimte', building: 'Hele gebouw' },
   searchAssets: 'Installaties zoeken',

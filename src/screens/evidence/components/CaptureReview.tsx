@@ -106,10 +106,11 @@ export function CaptureReview({ title, target, capture, onReturnToCamera }: Capt
           onZoomChange={setIsZoomed}
         />
       </MediaScreen>
-      {overlay === 'sheet' && (
+      {overlay === 'sheet' && review.thumbnailUri !== undefined && (
         <EvidenceSheet
           ref={sheetRef}
           title={t('evidence.saveTitle')}
+          thumbnailUri={review.thumbnailUri}
           buildingId={room.buildingId}
           roomId={room.id}
           details={details}

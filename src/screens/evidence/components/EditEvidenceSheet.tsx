@@ -8,6 +8,7 @@ import type { EvidenceWithLinks } from '../../../database/evidence/evidenceQueri
 import { areDetailsEqual, type EvidenceDetails } from '../../../domain/evidenceDetails';
 import { useBackInterceptor } from '../../../hooks/evidence/useBackInterceptor';
 import { useUpdateEvidence } from '../../../hooks/evidence/useEvidence';
+import { useServiceContext } from '../../../hooks/useSession';
 import { showSnackbar } from '../../../store/useSnackbarStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { EvidenceSheet } from './EvidenceSheet';
@@ -22,6 +23,7 @@ export function EditEvidenceSheet({ buildingId, evidence, onClose }: EditEvidenc
   const { id, roomId, category, caption, assets } = evidence;
   const storedDetails: EvidenceDetails = { category, caption: caption ?? '', assets };
   const { t } = useTranslation();
+  const { files } = useServiceContext();
   const updateEvidence = useUpdateEvidence();
   const sheetRef = useRef<BottomSheet>(null);
   const [details, setDetails] = useState(storedDetails);
@@ -43,6 +45,7 @@ export function EditEvidenceSheet({ buildingId, evidence, onClose }: EditEvidenc
     <EvidenceSheet
       ref={sheetRef}
       title={t('evidence.editTitle')}
+      thumbnailUri={files.getDocumentUri(evidence.thumbPath)}
       buildingId={buildingId}
       roomId={roomId}
       details={details}

@@ -1,8 +1,5 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import type { ReactNode, RefObject } from 'react';
+import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { type ReactNode, type RefObject, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +13,7 @@ import { layoutStyles } from '../../../theme/layoutStyles';
 import { createThemedStyles } from '../../../theme/themedStyles';
 import type { EvidenceFieldsProps } from './EvidenceFields';
 import { EvidenceForm } from './EvidenceForm';
+import { SheetBackdrop } from './SheetBackdrop';
 
 /** Fits the fields and three assets. On a taller screen the picture stays visible above it. */
 const PREFERRED_HEIGHT = 640;
@@ -24,6 +22,7 @@ interface EvidenceSheetProps extends EvidenceFieldsProps {
   /** The sheet ignores Android Back, so the screen closes it through this ref. */
   ref: RefObject<BottomSheet | null>;
   title: string;
+  thumbnailUri: string;
   buildingId: string;
   roomId: string;
   /** AppButton elements, laid out in a row. */
@@ -32,20 +31,15 @@ interface EvidenceSheetProps extends EvidenceFieldsProps {
   onDismiss: () => void;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.35}
-      accessible={false}
-    />
-  );
-}
-
 /** Open while mounted. */
-export function EvidenceSheet({ ref, title, footer, onDismiss, ...formProps }: EvidenceSheetProps) {
+export function EvidenceSheet({
+  ref,
+  title,
+  thumbnailUri,
+  footer,
+  onDismiss,
+  ...formProps
+}: EvidenceSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -53,6 +47,12 @@ export function EvidenceSheet({ ref, title, footer, onDismiss, ...formProps }: E
   const height = Math.min(
     PREFERRED_HEIGHT * Math.max(fontScale, 1) + insets.bottom,
     windowHeight - insets.top - SPACING.sm,
+  );
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} thumbnailUri={thumbnailUri} sheetHeight={height} />
+    ),
+    [thumbnailUri, height],
   );
 
   return (
@@ -68,7 +68,7 @@ export function EvidenceSheet({ ref, title, footer, onDismiss, ...formProps }: E
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={title}
-      backdropComponent={Backdrop}
+      backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onClose={onDismiss}

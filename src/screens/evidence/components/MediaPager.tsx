@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -29,6 +29,7 @@ export function MediaPager({
   const { t } = useTranslation();
   const { files } = useServiceContext();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState<number>();
   const listRef = useRef<FlatList<EvidenceMedia>>(null);
 
   function showIndex(index: number) {
@@ -44,7 +45,10 @@ export function MediaPager({
   }
 
   return (
-    <View style={layoutStyles.fill}>
+    <View
+      style={layoutStyles.fill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <FlatList
         // A deletion or a resize invalidates the scroll offset; a new list starts at currentIndex.
         key={`${mediaList.length}-${width}`}
@@ -63,7 +67,7 @@ export function MediaPager({
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
         scrollEventThrottle={32}
         renderItem={({ item: media, index }) => (
-          <View aria-hidden={index !== currentIndex} style={{ width }}>
+          <View aria-hidden={index !== currentIndex} style={{ width, height }}>
             <MediaView
               kind={media.kind}
               uri={files.getDocumentUri(media.filePath)}
