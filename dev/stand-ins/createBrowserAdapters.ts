@@ -34,6 +34,7 @@ export async function createBrowserAdapters(options: PreviewOptions) {
     documents: createBrowserDocuments(files),
     VideoPlayer: BrowserVideoPlayer,
     DatePicker: BrowserDatePicker,
+    keepScreenOn: () => () => {},
     playHapticFeedback: () => {},
     getNow,
     createId: () => crypto.randomUUID(),

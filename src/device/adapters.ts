@@ -18,6 +18,8 @@ export interface DeviceAdapters {
   DatePicker: ComponentType<DatePickerProps>;
   /** Never throws, also on a phone without haptics. */
   playHapticFeedback: () => void;
+  /** Suspends the automatic screen lock until the returned function is called. Never throws. */
+  keepScreenOn: () => () => void;
   getNow: () => Date;
   /** Returns a UUID. */
   createId: () => string;

@@ -39,6 +39,12 @@ async function expectNoPickedFile({ files }: TestContext) {
 }
 
 describe('creating a backup', () => {
+  it('keeps the screen on only while it runs', async () => {
+    const { keepScreenOn } = await renderCreatedBackup();
+
+    expect(keepScreenOn.mock.results[0].value).toHaveBeenCalled();
+  });
+
   it('records the date once the file is saved to a directory', async () => {
     await renderCreatedBackup();
 

@@ -42,6 +42,7 @@ export function createFakeAdapters() {
     documents: createFakeDocuments(files),
     VideoPlayer: FakeVideoPlayer,
     DatePicker: FakeDatePicker,
+    keepScreenOn: jest.fn(() => jest.fn()),
     playHapticFeedback: jest.fn(),
     getNow,
     createId: (): string => randomUUID(),

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { useServiceContext } from '../../hooks/useSession';
 import { SPACING } from '../../theme/dimensions';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
@@ -14,8 +16,11 @@ interface ProgressPanelProps {
   fraction: number | null;
 }
 
-/** Fills its parent during long work. */
+/** Fills its parent during long work. It keeps the screen on, since locking suspends the app. */
 export function ProgressPanel({ illustration, title, message, fraction }: ProgressPanelProps) {
+  const { keepScreenOn } = useServiceContext();
+  useEffect(() => keepScreenOn(), [keepScreenOn]);
+
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -19,6 +20,13 @@ function playHapticFeedback(): void {
   impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
 }
 
+function keepScreenOn(): () => void {
+  const tag = randomUUID();
+  // On Android both calls reject while the app has no activity.
+  activateKeepAwakeAsync(tag).catch(() => undefined);
+  return () => void deactivateKeepAwake(tag).catch(() => undefined);
+}
+
 export function createExpoAdapters(): DeviceAdapters {
   return {
     sqlite: createExpoSqlite(expoFileStore),
@@ -29,6 +37,7 @@ export function createExpoAdapters(): DeviceAdapters {
     VideoPlayer: ExpoVideoPlayer,
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     playHapticFeedback,
+    keepScreenOn,
     getNow: () => new Date(),
     createId: randomUUID,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
