@@ -68,10 +68,11 @@ CREATE TABLE assets (
   extra TEXT NOT NULL
 );
 CREATE UNIQUE INDEX assetsByCodeKey ON assets (buildingId, codeKey);
-CREATE INDEX assetsBySortKey ON assets (buildingId, sortKey);
+-- Covers every filter of the asset list, so that only the rows of one page are read from the table.
+CREATE INDEX assetsBySortKey ON assets (buildingId, sortKey, status, roomId, typeKey, searchKey);
 CREATE INDEX assetsByDueDate ON assets (buildingId, nextDueDate, sortKey, status);
 CREATE INDEX assetsByStatus ON assets (buildingId, status);
-CREATE INDEX assetsByRoom ON assets (roomId, status);
+CREATE INDEX assetsByRoom ON assets (roomId, status, buildingId);
 CREATE INDEX assetsByConfirmation ON assets (buildingId, statusConfirmedAt)
   WHERE statusConfirmedAt IS NOT NULL;
 
