@@ -1,6 +1,6 @@
 export const IMPORT_LIMITS = { megabyteCount: 5, rowCount: 5000, columnCount: 200 } as const;
 
-export const MAX_IMPORT_BYTE_COUNT = IMPORT_LIMITS.megabyteCount * 1024 * 1024;
+const MAX_IMPORT_BYTE_COUNT = IMPORT_LIMITS.megabyteCount * 1024 * 1024;
 
 export interface QuoteRefusal {
   reason: 'unclosedQuote' | 'textAfterQuote';
