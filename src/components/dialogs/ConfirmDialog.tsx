@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../common/AppButton';
@@ -12,7 +12,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
-  /** While a returned promise is pending, the confirm button ignores presses. */
+  /** While a returned promise is pending, the dialog can be neither confirmed nor cancelled. */
   onConfirm: () => unknown;
   onCancel: () => void;
   /** Shown below the message. */
@@ -31,18 +31,34 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const [isPending, setIsPending] = useState(false);
+
+  async function confirmAction() {
+    setIsPending(true);
+    try {
+      await onConfirm();
+    } finally {
+      setIsPending(false);
+    }
+  }
+
   return (
     <AppDialog
       title={title}
-      onDismiss={onCancel}
+      onDismiss={() => !isPending && onCancel()}
       actions={
         <>
-          <AppButton variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          <AppButton
+            variant="text"
+            label={cancelLabel ?? t('common.cancel')}
+            disabled={isPending}
+            onPress={onCancel}
+          />
           <AppButton
             variant={isDestructive ? 'dangerText' : 'text'}
             label={confirmLabel}
             disabled={isConfirmDisabled}
-            onPress={onConfirm}
+            onPress={confirmAction}
           />
         </>
       }
