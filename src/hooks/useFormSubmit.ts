@@ -12,7 +12,7 @@ export function useFormSubmit<Values extends FieldValues, Result>(
   saveValues: (values: Values) => Promise<WriteOutcome<Result>>,
   onSaved: (result: Result, values: Values) => void,
 ) {
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useLeaveGuard(form.formState.isDirty, form.formState.isSubmitting);
   const submitForm = form.handleSubmit(async (values) => {
     const outcome = await saveValues(values);
     if (outcome.isOk) {

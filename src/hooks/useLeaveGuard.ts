@@ -10,16 +10,19 @@ export interface LeaveGuard {
   allowLeave: () => void;
 }
 
-/** While isActive, intercepts the back arrow, Android Back and the iOS swipe-back gesture. */
-export function useLeaveGuard(isActive: boolean): LeaveGuard {
+/**
+ * While isActive, intercepts the back arrow, Android Back and the iOS swipe-back gesture. While
+ * isSaving, it ignores them: the changes can no longer be discarded.
+ */
+export function useLeaveGuard(isActive: boolean, isSaving = false): LeaveGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowed = useRef(false);
 
-  usePreventRemove(isActive, ({ data }) => {
+  usePreventRemove(isActive || isSaving, ({ data }) => {
     if (isLeaveAllowed.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!isSaving) {
       setPendingAction(data.action);
     }
   });

@@ -15,7 +15,7 @@ export function useAssetEditor(asset: Asset) {
     assetId: asset.id,
     storedDetails,
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useLeaveGuard(form.formState.isDirty, form.formState.isSubmitting);
 
   /** Resolves to true when nothing remains unsaved; otherwise the user sees the cause. */
   async function saveChanges(): Promise<boolean> {
