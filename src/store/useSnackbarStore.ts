@@ -26,6 +26,15 @@ export function hideSnackbar(): void {
   useSnackbarStore.setState({ message: null });
 }
 
+/** Hides message unless it is gone or has been replaced. Returns whether it was visible. */
+export function hideSnackbarMessage(message: SnackbarMessage): boolean {
+  const isVisible = useSnackbarStore.getState().message === message;
+  if (isVisible) {
+    hideSnackbar();
+  }
+  return isVisible;
+}
+
 export function hideErrorSnackbar(): void {
   if (useSnackbarStore.getState().message?.isError) {
     hideSnackbar();

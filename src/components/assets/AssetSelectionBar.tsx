@@ -31,12 +31,12 @@ export function AssetSelectionBar({ list }: { list: AssetList }) {
     }
   });
 
-  async function applyRoom(roomId: string | null) {
+  const { runAction: applyRoom } = useExclusiveAction(async (roomId: string | null) => {
     setIsPickingRoom(false);
     if (await moveAssets({ buildingId, assetIds, roomId }, subject)) {
       list.endSelection();
     }
-  }
+  });
 
   return (
     <View style={layoutStyles.fill}>
@@ -65,7 +65,7 @@ export function AssetSelectionBar({ list }: { list: AssetList }) {
           buildingId={buildingId}
           offersNoRoom
           offersNewRoom
-          onSelect={(roomId) => void applyRoom(roomId)}
+          onSelect={applyRoom}
           onDismiss={() => setIsPickingRoom(false)}
         />
       )}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { hideSnackbar, useSnackbarStore } from '../../store/useSnackbarStore';
+import { hideSnackbarMessage, useSnackbarStore } from '../../store/useSnackbarStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { AppIcon } from './AppIcon';
@@ -20,7 +20,10 @@ export function SnackbarHost() {
       return;
     }
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timeout = setTimeout(hideSnackbar, message.expiresAtMs - Date.now());
+    const timeout = setTimeout(
+      () => hideSnackbarMessage(message),
+      message.expiresAtMs - Date.now(),
+    );
     return () => clearTimeout(timeout);
   }, [message]);
 
@@ -39,8 +42,10 @@ export function SnackbarHost() {
         <Touchable
           style={styles.action}
           onPress={() => {
-            hideSnackbar();
-            action.onPress();
+            // The second tap of a double tap can arrive before the snackbar is removed.
+            if (hideSnackbarMessage(message)) {
+              action.onPress();
+            }
           }}
         >
           <AppText variant="section" color="background">
