@@ -13,7 +13,7 @@ import { useAppFonts } from './src/theme/useAppFonts';
 
 export function App({ adapters }: { adapters: DeviceAdapters }) {
   const areFontsReady = useAppFonts();
-  const { result, restartApp } = useAppStartup(adapters);
+  const { result, restartCount, restartApp } = useAppStartup(adapters);
 
   if (!areFontsReady) {
     return null;
@@ -24,7 +24,7 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           {result?.state === 'ready' ? (
-            <SessionProvider session={result.session} onRestart={restartApp}>
+            <SessionProvider key={restartCount} session={result.session} onRestart={restartApp}>
               <SessionRoot />
             </SessionProvider>
           ) : (
