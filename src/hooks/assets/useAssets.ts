@@ -6,6 +6,7 @@ import {
   listDistinctValues,
 } from '../../database/assets/assetListQueries';
 import { getAsset } from '../../database/assets/assetRepository';
+import { getBuilding } from '../../database/buildings/buildingRepository';
 import { SUGGESTED_CODE_PREFIX, suggestAssetCode } from '../../domain/assetCode';
 import type { AssetFilter } from '../../domain/assetFilter';
 import { deleteAsset } from '../../services/assets/deleteAsset';
@@ -49,9 +50,11 @@ export function useDistinctValues(buildingId: string, field: 'type' | 'brand') {
 }
 
 export function useSuggestedCode(buildingId: string) {
-  return useDatabaseQuery(['suggestedCode', buildingId], async (reader) =>
-    suggestAssetCode(await listCodesWithPrefix(reader, buildingId, SUGGESTED_CODE_PREFIX)),
-  );
+  return useDatabaseQuery(['suggestedCode', buildingId], async (reader) => {
+    // getBuilding rejects for a deleted building, so that no form opens that cannot be saved.
+    await getBuilding(reader, buildingId);
+    return suggestAssetCode(await listCodesWithPrefix(reader, buildingId, SUGGESTED_CODE_PREFIX));
+  });
 }
 
 export function useSaveAsset() {

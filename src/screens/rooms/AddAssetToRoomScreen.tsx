@@ -24,19 +24,29 @@ export function AddAssetToRoomScreen({ navigation, route }: ScreenProps<'AddAsse
   const { t } = useTranslation();
   const moveAssets = useMoveAssets();
   const [searchText, setSearchText] = useState('');
-  const room = useRoom(roomId).data;
+  const roomQuery = useRoom(roomId);
   const query = useAssetPages({ buildingId, searchText });
 
   const { runAction: moveAssetHere } = useExclusiveAction(async (asset: AssetListItem) => {
-    if (await moveAssets({ buildingId, assetIds: [asset.id], roomId }, asset.code)) {
+    const isMoved = await moveAssets({ buildingId, assetIds: [asset.id], roomId }, asset.code);
+    // The user may have gone back during the write.
+    if (isMoved && navigation.isFocused()) {
       navigation.goBack();
     }
   });
 
+  if (roomQuery.data === undefined) {
+    return (
+      <Screen title={t('rooms.addTitle')}>
+        <QueryContent query={roomQuery} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       title={t('rooms.addTitle')}
-      subtitle={room?.name}
+      subtitle={roomQuery.data?.name}
       footer={
         <AppButton
           icon="plus"
