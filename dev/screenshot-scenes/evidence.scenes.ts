@@ -17,6 +17,7 @@ async function keepPhoto(app: SceneDriver) {
 defineScene('photo @main', 'demo', async (app) => {
   const { t } = app;
   await app.openRoom();
+  await app.waitForText(t('evidence.seeAll'));
   await app.saveScreenshot('evidence-room');
   await app.tapButton(t('common.photo'));
   await app.saveScreenshot('capture-photo');
