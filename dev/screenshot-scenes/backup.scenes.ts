@@ -11,13 +11,8 @@ async function openSettingsItem(app: SceneDriver, title: string) {
   await app.tapText(title);
 }
 
-async function pickFile(app: SceneDriver, buttonLabel: string, buffer: Buffer) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tapButton(buttonLabel),
-  ]);
-  const name = 'walkdown-backup_20270106-1612.zip';
-  await fileChooser.setFiles({ name, mimeType: 'application/zip', buffer });
+function pickFile(app: SceneDriver, buttonLabel: string, buffer: Buffer) {
+  return app.pickFile(buttonLabel, 'walkdown-backup_20270106-1612.zip', buffer);
 }
 
 defineScene('backup and restore @main', 'demo', async (app) => {
@@ -30,10 +25,7 @@ defineScene('backup and restore @main', 'demo', async (app) => {
   await app.tapButton(t('common.back'));
   await app.saveScreenshot('backup-leave');
   await app.tapButton(t('common.cancel'));
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tapButton(t('backup.share')),
-  ]);
+  const backup = await app.downloadFile(t('backup.share'));
   await app.saveScreenshot('backup-shared');
   await app.tapButton(t('backup.sharedConfirm'));
   await app.waitForText(t('backup.stored'));
@@ -41,7 +33,7 @@ defineScene('backup and restore @main', 'demo', async (app) => {
 
   await app.tapText(t('projects.restoreBackup'));
   await app.saveScreenshot('restore');
-  await pickFile(app, t('backup.pickFile'), await readFile(await download.path()));
+  await pickFile(app, t('backup.pickFile'), backup.bytes);
   await app.waitForText(t('backup.contents'));
   await app.saveScreenshot('restore-review');
   await app.setFault('slowWrite');

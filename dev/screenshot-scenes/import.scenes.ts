@@ -39,11 +39,7 @@ async function pickFile(
   name: string,
   content: string | Buffer,
 ) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tapButton(buttonName),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await app.pickFile(buttonName, name, content);
   await app.waitForText(name);
 }
 

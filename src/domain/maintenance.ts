@@ -6,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { PlainDate } from './entities';
 import { formatPlainDate, parsePlainDate } from './plainDate';
 
-export const DUE_SOON_DAYS = 90;
+const DUE_SOON_DAYS = 90;
 export const MAINTENANCE_GROUPS = ['overdue', 'dueSoon', 'later', 'unknown'] as const;
 
 export type MaintenanceGroup = (typeof MAINTENANCE_GROUPS)[number];

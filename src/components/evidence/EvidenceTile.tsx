@@ -47,6 +47,7 @@ export function EvidenceTile({ evidence, isChecked, onPress }: EvidenceTileProps
             <AppText
               variant="chip"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.badgeText}
             >
@@ -75,8 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   badgeRow: {
     position: 'absolute',
-    left: SPACING.xs,
-    right: SPACING.xs,
+    left: 3,
+    right: 3,
     bottom: SPACING.xs,
     flexDirection: 'row',
   },
@@ -84,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
     paddingVertical: 1,
     borderRadius: RADIUS.chip,
     backgroundColor: OVERLAY_COLORS.control,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useNewestEvidence } from '../../hooks/evidence/useEvidence';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -9,13 +9,16 @@ import { SectionHeader } from '../common/SectionHeader';
 import { EvidenceSummary } from './EvidenceSummary';
 import { EvidenceTile } from './EvidenceTile';
 
-const COLUMN_COUNT = 4;
+/** In dp at font scale 1. On a narrower screen the category labels need wider tiles. */
+const MIN_FOUR_COLUMN_WIDTH = 380;
 
 /** One row of the room's newest evidence. */
 export function RoomEvidenceSection(filter: { buildingId: string; roomId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useNewestEvidence(filter, COLUMN_COUNT);
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? 3 : 4;
+  const query = useNewestEvidence(filter, columnCount);
   const count = query.data?.totalCount;
 
   return (
@@ -34,7 +37,7 @@ export function RoomEvidenceSection(filter: { buildingId: string; roomId: string
       />
       <EvidenceSummary
         query={query}
-        columnCount={COLUMN_COUNT}
+        columnCount={columnCount}
         emptyText={t('evidence.roomEmpty')}
         renderItem={(evidence) => (
           <EvidenceTile

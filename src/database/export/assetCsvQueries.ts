@@ -3,10 +3,9 @@ import type { Building } from '../../domain/entities';
 import type { ExportScope } from '../../domain/exportScope';
 import { selectAssetsInPages } from '../assets/assetPages';
 import { ASSET_COLUMNS, type AssetRow, parseAssetRow } from '../assets/assetTable';
-import { getBuilding, listBuildings } from '../buildings/buildingRepository';
 import type { Reader } from '../database';
 import { listImportRuns } from '../import-runs/importRunRepository';
-import { getProject } from '../projects/projectRepository';
+import { resolveScope } from './resolveScope';
 
 type RelatedValues = Pick<ExportedAsset, 'room' | 'floor' | 'nextDueDate' | 'evidenceCount'>;
 
@@ -42,16 +41,6 @@ function listExportedAssets(reader: Reader, projectName: string, building: Build
         evidenceCount: row.evidenceCount,
       }),
   );
-}
-
-async function resolveScope(reader: Reader, scope: ExportScope) {
-  if (scope.kind === 'project') {
-    const project = await getProject(reader, scope.projectId);
-    return { scopeName: project.name, project, buildings: await listBuildings(reader, project.id) };
-  }
-  const building = await getBuilding(reader, scope.buildingId);
-  const project = await getProject(reader, building.projectId);
-  return { scopeName: building.name, project, buildings: [building] };
 }
 
 export async function getAssetCsvData(reader: Reader, scope: ExportScope): Promise<AssetCsvData> {

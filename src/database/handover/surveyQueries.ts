@@ -3,10 +3,9 @@ import type { ExportScope } from '../../domain/exportScope';
 import type { BuildingSurvey, Survey } from '../../domain/handover/survey';
 import { selectAssetsInPages } from '../assets/assetPages';
 import { ASSET_COLUMNS, parseAssetRow } from '../assets/assetTable';
-import { getBuilding, listBuildings } from '../buildings/buildingRepository';
 import type { Reader } from '../database';
 import { EVIDENCE_COLUMNS } from '../evidence/evidenceTable';
-import { getProject } from '../projects/projectRepository';
+import { resolveScope } from '../export/resolveScope';
 import { listRooms } from '../rooms/roomRepository';
 import { qualifyColumns } from '../sqlFragments';
 
@@ -34,18 +33,10 @@ export async function getBuildingSurvey(
 }
 
 export async function getSurvey(reader: Reader, scope: ExportScope): Promise<Survey> {
-  if (scope.kind === 'building') {
-    const building = await getBuilding(reader, scope.buildingId);
-    return {
-      project: await getProject(reader, building.projectId),
-      scopeName: building.name,
-      buildings: [await getBuildingSurvey(reader, building)],
-    };
+  const { project, scopeName, buildings } = await resolveScope(reader, scope);
+  const buildingSurveys: BuildingSurvey[] = [];
+  for (const building of buildings) {
+    buildingSurveys.push(await getBuildingSurvey(reader, building));
   }
-  const project = await getProject(reader, scope.projectId);
-  const buildings: BuildingSurvey[] = [];
-  for (const building of await listBuildings(reader, project.id)) {
-    buildings.push(await getBuildingSurvey(reader, building));
-  }
-  return { project, scopeName: project.name, buildings };
+  return { project, scopeName, buildings: buildingSurveys };
 }
