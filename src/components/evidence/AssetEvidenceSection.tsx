@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNewestEvidence, useUnlinkEvidence } from '../../hooks/evidence/useEvidence';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/dimensions';
 import { layoutStyles } from '../../theme/layoutStyles';
@@ -22,7 +23,7 @@ export function AssetEvidenceSection(filter: { buildingId: string; assetId: stri
   const { buildingId, assetId } = filter;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unlinkEvidence = useUnlinkEvidence(buildingId, assetId);
+  const { runAction: unlinkEvidence } = useExclusiveAction(useUnlinkEvidence(buildingId, assetId));
   const query = useNewestEvidence(filter, MAX_ITEM_COUNT);
   const count = query.data?.totalCount;
 
@@ -53,7 +54,7 @@ export function AssetEvidenceSection(filter: { buildingId: string; assetId: stri
             />
             <Touchable
               aria-label={t('evidence.unlinkItem', { description: describeEvidence(t, evidence) })}
-              onPress={() => void unlinkEvidence(evidence.id)}
+              onPress={() => unlinkEvidence(evidence.id)}
               style={styles.unlink}
             >
               <AppText

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../components/common/AppButton';
 import { EmptyState } from '../../components/common/EmptyState';
+import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useEvidencePages, useFilterScopeName } from '../../hooks/evidence/useEvidence';
@@ -14,8 +15,16 @@ export function EvidenceGalleryScreen({ navigation, route }: ScreenProps<'Eviden
   const { buildingId, roomId, assetId, isUnlinkedOnly } = filter;
   const { t } = useTranslation();
   const query = useEvidencePages(filter);
-  const { data: scopeName } = useFilterScopeName({ buildingId, roomId, assetId });
+  const scopeQuery = useFilterScopeName({ buildingId, roomId, assetId });
   const count = query.data?.totalCount;
+
+  if (scopeQuery.error !== null) {
+    return (
+      <Screen title={t('evidence.title')}>
+        <QueryContent query={scopeQuery} />
+      </Screen>
+    );
+  }
 
   const emptyState = isUnlinkedOnly ? (
     <EmptyState
@@ -47,7 +56,7 @@ export function EvidenceGalleryScreen({ navigation, route }: ScreenProps<'Eviden
   );
 
   return (
-    <Screen title={t('evidence.title')} subtitle={joinDetails([scopeName, count])}>
+    <Screen title={t('evidence.title')} subtitle={joinDetails([scopeQuery.data, count])}>
       <EvidenceGrid
         query={query}
         filterControl={

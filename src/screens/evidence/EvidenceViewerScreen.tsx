@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DomainError } from '../../domain/errors';
 import { useEvidenceMedia } from '../../hooks/evidence/useEvidence';
 import type { ScreenProps } from '../../navigation/routes';
 import { EvidenceViewer } from './components/EvidenceViewer';
@@ -13,9 +14,14 @@ export function EvidenceViewerScreen({ navigation, route }: ScreenProps<'Evidenc
   const query = useEvidenceMedia(filter);
   // An index rather than an id: when an item is deleted or leaves the filter, the next one follows.
   const [index, setIndex] = useState<number | null>(null);
+  let error = query.error;
   if (index === null && query.data !== undefined) {
     const initialIndex = query.data.findIndex((media) => media.id === evidenceId);
-    setIndex(Math.max(initialIndex, 0));
+    if (initialIndex === -1) {
+      error = new DomainError('recordNotFound', `Evidence ${evidenceId} does not match the filter`);
+    } else {
+      setIndex(initialIndex);
+    }
   }
 
   const isEmpty = query.data?.length === 0;
@@ -26,7 +32,7 @@ export function EvidenceViewerScreen({ navigation, route }: ScreenProps<'Evidenc
   }, [isEmpty, navigation]);
 
   return (
-    <MediaQueryScreen title={t('evidence.title')} query={query}>
+    <MediaQueryScreen title={t('evidence.title')} query={{ ...query, error }}>
       {(mediaList) => {
         const currentMedia = mediaList[index ?? 0] ?? mediaList.at(-1);
         return currentMedia === undefined ? (

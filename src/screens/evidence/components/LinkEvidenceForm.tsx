@@ -28,6 +28,7 @@ export function LinkEvidenceForm({ asset, linkedIds }: LinkEvidenceFormProps) {
   const changeLinks = useChangeAssetLinks();
   const [scope, setScope] = useState<EvidenceScope>(roomId === null ? 'building' : 'room');
   const [checkedIds, setCheckedIds] = useState(new Set(linkedIds));
+  const [isSaving, setIsSaving] = useState(false);
   const query = useEvidencePages(
     scope === 'room' && roomId !== null ? { buildingId, roomId } : { buildingId },
   );
@@ -35,7 +36,7 @@ export function LinkEvidenceForm({ asset, linkedIds }: LinkEvidenceFormProps) {
   const addedEvidenceIds = [...checkedIds].filter((id) => !linkedIds.includes(id));
   const removedEvidenceIds = linkedIds.filter((id) => !checkedIds.has(id));
   const isChanged = addedEvidenceIds.length + removedEvidenceIds.length > 0;
-  const guard = useLeaveGuard(isChanged);
+  const guard = useLeaveGuard(isChanged, isSaving);
 
   function toggleEvidence(evidenceId: string) {
     const nextIds = new Set(checkedIds);
@@ -46,7 +47,15 @@ export function LinkEvidenceForm({ asset, linkedIds }: LinkEvidenceFormProps) {
   }
 
   async function saveLinks() {
-    if ((await changeLinks({ buildingId, assetId, addedEvidenceIds, removedEvidenceIds })).isOk) {
+    setIsSaving(true);
+    const outcome = await changeLinks({
+      buildingId,
+      assetId,
+      addedEvidenceIds,
+      removedEvidenceIds,
+    });
+    setIsSaving(false);
+    if (outcome.isOk) {
       showSnackbar({ text: t('evidence.linksSaved') });
       guard.allowLeave();
       navigation.goBack();
