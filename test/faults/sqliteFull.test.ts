@@ -34,10 +34,10 @@ const GROWING_USE_CASES: Record<string, (survey: Survey) => unknown> = {
   },
 };
 
-describe.each(Object.entries(GROWING_USE_CASES))('%s on SQLITE_FULL', (_name, useCase) => {
+describe.each(Object.entries(GROWING_USE_CASES))('%s on SQLITE_FULL', (_name, prepareUseCase) => {
   async function prepareFullDatabase() {
     const survey = await seedSurvey();
-    const executeUseCase = await useCase(survey);
+    const executeUseCase = await prepareUseCase(survey);
     await setMaxPageCount(survey.context, 1);
     return { ...survey, executeUseCase, initialSnapshot: await getSnapshot(survey.context) };
   }

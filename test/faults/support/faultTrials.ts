@@ -66,13 +66,13 @@ async function readCacheFiles({ files }: TestContext) {
   return contentsByUri;
 }
 
-/** Executes useCase on a new survey with a fault at faultIndex, and then restarts the app. */
-async function runTrial(useCase: UseCase, kind: FaultKind, faultIndex: number) {
+/** Executes the use case on a new survey with a fault at faultIndex, and then restarts the app. */
+async function runTrial(prepareUseCase: UseCase, kind: FaultKind, faultIndex: number) {
   const survey = await seedSurvey();
   const { adapters, setInterceptor } = interceptOperations(survey.context);
   const session = await startSession(adapters);
   const context = session.context as TestContext;
-  const executeUseCase = await useCase({ ...survey, context }, session);
+  const executeUseCase = await prepareUseCase({ ...survey, context }, session);
   const initialSnapshot = await getSnapshot(context);
 
   const { interceptor, operationNames, crash } = createFault(kind, faultIndex);
