@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
@@ -10,7 +11,7 @@ interface AddButtonProps {
 }
 
 /** For the `floatingButton` prop of Screen. */
-export function AddButton({ label, onPress }: AddButtonProps) {
+export const AddButton = memo(function AddButton({ label, onPress }: AddButtonProps) {
   const colors = useColors();
   return (
     <FAB
@@ -22,7 +23,7 @@ export function AddButton({ label, onPress }: AddButtonProps) {
       style={[styles.button, { backgroundColor: colors.primary }]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'flex-end', margin: SPACING.lg, marginTop: SPACING.xs, borderRadius: 30 },

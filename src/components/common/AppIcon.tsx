@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
@@ -11,7 +12,7 @@ interface AppIconProps {
 }
 
 /** Decorative: the surrounding control or text carries the accessibility label. */
-export function AppIcon({ name, size = 24, color = 'primary' }: AppIconProps) {
+export const AppIcon = memo(function AppIcon({ name, size = 24, color = 'primary' }: AppIconProps) {
   const colors = useColors();
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

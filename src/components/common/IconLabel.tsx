@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
@@ -16,7 +17,7 @@ interface IconLabelProps {
 }
 
 /** Secondary text behind a small icon. */
-export function IconLabel({
+export const IconLabel = memo(function IconLabel({
   icon,
   text,
   color = 'secondaryText',
@@ -35,7 +36,7 @@ export function IconLabel({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

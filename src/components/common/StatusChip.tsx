@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssetStatus } from '../../domain/entities';
@@ -5,7 +6,7 @@ import { STATUS_ICONS } from '../../theme/icons';
 import { STATUS_TONES } from '../../theme/tones';
 import { Tag } from './Tag';
 
-export function StatusChip({ status }: { status: AssetStatus }) {
+export const StatusChip = memo(function StatusChip({ status }: { status: AssetStatus }) {
   const { t } = useTranslation();
   return (
     <Tag
@@ -14,4 +15,4 @@ export function StatusChip({ status }: { status: AssetStatus }) {
       icon={STATUS_ICONS[status].filled}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -13,7 +14,10 @@ import { EvidenceTile } from './EvidenceTile';
 const MIN_FOUR_COLUMN_WIDTH = 380;
 
 /** One row of the room's newest evidence. */
-export function RoomEvidenceSection(filter: { buildingId: string; roomId: string }) {
+export const RoomEvidenceSection = memo(function RoomEvidenceSection(filter: {
+  buildingId: string;
+  roomId: string;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -50,4 +54,4 @@ export function RoomEvidenceSection(filter: { buildingId: string; roomId: string
       />
     </View>
   );
-}
+});

@@ -19,10 +19,11 @@ export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
   const selectedIds = useAssetListStore((lists) => lists[routeKey]?.selectedIds);
   useEffect(() => () => removeAssetList(routeKey), [routeKey]);
 
-  const filter = useMemo<AssetFilter>(
-    () => ({ buildingId, status, roomId, ...criteria }),
-    [buildingId, status, roomId, criteria],
+  const createFilter = useCallback(
+    (changes?: AssetCriteria): AssetFilter => ({ buildingId, status, roomId, ...changes }),
+    [buildingId, status, roomId],
   );
+  const filter = useMemo(() => createFilter(criteria), [createFilter, criteria]);
   const readAssetIds = useAssetIdReader(filter);
 
   const endSelection = () => updateAssetList(routeKey, { selectedIds: undefined });
@@ -34,9 +35,13 @@ export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
     query: useAssetPages(filter),
     updateCriteria: (changes: AssetCriteria) =>
       updateAssetList(routeKey, { criteria: { ...criteria, ...changes } }),
+    // Reads the criteria when called, so that a keystroke does not render every row again.
     openAsset: useCallback(
-      (assetId: string) => navigation.navigate('AssetDetail', { assetId, filter }),
-      [navigation, filter],
+      (assetId: string) => {
+        const currentCriteria = useAssetListStore.getState()[routeKey]?.criteria;
+        navigation.navigate('AssetDetail', { assetId, filter: createFilter(currentCriteria) });
+      },
+      [navigation, routeKey, createFilter],
     ),
     selectedIds,
     toggleAsset: useCallback(

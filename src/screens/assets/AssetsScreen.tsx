@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssetListScreen } from '../../components/assets/AssetListScreen';
@@ -7,6 +8,7 @@ import { AppIconButton } from '../../components/common/AppIconButton';
 import { AppList } from '../../components/common/AppList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryContent } from '../../components/common/QueryContent';
+import type { AssetListItem } from '../../database/assets/assetListQueries';
 import { calculateProgress } from '../../domain/status';
 import { useAssetList } from '../../hooks/assets/useAssetList';
 import { useBuildingSummary } from '../../hooks/buildings/useBuildings';
@@ -37,7 +39,23 @@ export function AssetsScreen({ navigation, route }: ScreenProps<'Assets'>) {
     matchCount === assetCount
       ? formatNumber(assetCount)
       : t('assets.matchCount', { matchCount, assetCount });
-  const addAsset = () => navigation.navigate('NewAsset', { buildingId });
+  const addAsset = useCallback(
+    () => navigation.navigate('NewAsset', { buildingId }),
+    [navigation, buildingId],
+  );
+
+  const { selectedIds, openAsset, toggleAsset } = list;
+  const renderRow = useCallback(
+    ({ item: asset }: { item: AssetListItem }) => (
+      <AssetRow
+        asset={asset}
+        isSelected={selectedIds?.has(asset.id)}
+        onOpen={openAsset}
+        onToggle={toggleAsset}
+      />
+    ),
+    [selectedIds, openAsset, toggleAsset],
+  );
 
   const emptyState = (
     <EmptyState
@@ -62,17 +80,9 @@ export function AssetsScreen({ navigation, route }: ScreenProps<'Assets'>) {
           <AppList
             data={items}
             scrollResetKey={list.filter}
-            extraData={list.selectedIds}
             keyExtractor={(asset) => asset.id}
             onEndReached={list.query.loadNextPage}
-            renderItem={({ item: asset }) => (
-              <AssetRow
-                asset={asset}
-                isSelected={list.selectedIds?.has(asset.id)}
-                onOpen={list.openAsset}
-                onToggle={list.toggleAsset}
-              />
-            )}
+            renderItem={renderRow}
             ListEmptyComponent={
               <EmptyState
                 illustration="search"

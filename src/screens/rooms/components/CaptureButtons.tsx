@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../../components/common/AppButton';
 import { layoutStyles } from '../../../theme/layoutStyles';
 
-export function CaptureButtons({ roomId }: { roomId: string }) {
+export const CaptureButtons = memo(function CaptureButtons({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,4 +25,4 @@ export function CaptureButtons({ roomId }: { roomId: string }) {
       />
     </>
   );
-}
+});

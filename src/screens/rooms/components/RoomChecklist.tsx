@@ -45,6 +45,20 @@ export function RoomChecklist({
     [buildingId, setAssetStatus],
   );
 
+  const { selectedIds, openAsset, toggleAsset } = list;
+  const renderRow = useCallback(
+    ({ item: asset }: { item: AssetListItem }) => (
+      <ChecklistRow
+        asset={asset}
+        isSelected={selectedIds?.has(asset.id)}
+        onOpen={openAsset}
+        onToggle={toggleAsset}
+        onConfirm={confirmStatus}
+      />
+    ),
+    [selectedIds, openAsset, toggleAsset, confirmStatus],
+  );
+
   const addAsset = (roomId: string) =>
     navigation.navigate('AddAssetToRoom', { buildingId, roomId });
 
@@ -72,19 +86,10 @@ export function RoomChecklist({
   return (
     <AppList
       data={assets}
-      extraData={list.selectedIds}
       keyExtractor={(asset) => asset.id}
       onEndReached={list.query.loadNextPage}
       ListHeaderComponent={header}
-      renderItem={({ item: asset }) => (
-        <ChecklistRow
-          asset={asset}
-          isSelected={list.selectedIds?.has(asset.id)}
-          onOpen={list.openAsset}
-          onToggle={list.toggleAsset}
-          onConfirm={confirmStatus}
-        />
-      )}
+      renderItem={renderRow}
       ListEmptyComponent={
         room ? (
           <EmptyState
@@ -110,7 +115,7 @@ export function RoomChecklist({
         )
       }
       ListFooterComponent={
-        nextRoom && list.selectedIds === undefined ? (
+        nextRoom && selectedIds === undefined ? (
           <NextRoomCard
             nextRoom={nextRoom}
             isCurrentRoomComplete={assetCount > 0 && counts.open === 0}

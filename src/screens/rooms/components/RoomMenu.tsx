@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuItem, OverflowMenu } from '../../../components/common/OverflowMenu';
@@ -15,7 +15,7 @@ interface RoomMenuProps {
   nextRoom: Room | null;
 }
 
-export function RoomMenu({ room, nextRoom }: RoomMenuProps) {
+export const RoomMenu = memo(function RoomMenu({ room, nextRoom }: RoomMenuProps) {
   const { buildingId } = room;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -62,4 +62,4 @@ export function RoomMenu({ room, nextRoom }: RoomMenuProps) {
       )}
     </>
   );
-}
+});
