@@ -69,8 +69,7 @@ export function createBuildingRecords(
       ...createStatusConfirmation(status, updatedAt),
       roomId,
       updatedAt,
-      hasManualNotes: Boolean(fields.notes),
-      hasManualCondition: Boolean(fields.condition),
+      manualFields: (['notes', 'condition'] as const).filter((field) => fields[field]),
       lastMaintenanceDate:
         dueInDays === undefined
           ? null

@@ -1,4 +1,10 @@
-import type { Asset, AssetDetails, Timestamp } from './entities';
+import {
+  type Asset,
+  type AssetDetails,
+  PROTECTED_FIELDS,
+  type ProtectedField,
+  type Timestamp,
+} from './entities';
 
 export const EMPTY_ASSET_DETAILS: AssetDetails = {
   code: '',
@@ -28,22 +34,26 @@ export function createEmptyAsset(
     status: 'open',
     statusConfirmedAt: null,
     extra: [],
-    hasManualNotes: false,
-    hasManualCondition: false,
-    hasManualRoom: false,
+    manualFields: [],
     createdAt: now,
     updatedAt: now,
   };
 }
 
-/** Applies the user's edit and flags the notes, condition or room that it changes. */
-export function applyManualEdit(asset: Asset, edit: Partial<AssetDetails>, now: Timestamp): Asset {
-  const editedAsset = { ...asset, ...edit };
+export function addManualFields(
+  manualFields: ProtectedField[],
+  addedFields: ProtectedField[],
+): ProtectedField[] {
+  return [...new Set([...manualFields, ...addedFields])];
+}
+
+/** Applies the user's edit and records the fields that it changes as manual. */
+export function applyManualEdit(asset: Asset, details: AssetDetails, now: Timestamp): Asset {
+  const changedFields = PROTECTED_FIELDS.filter((field) => details[field] !== asset[field]);
   return {
-    ...editedAsset,
-    hasManualNotes: asset.hasManualNotes || editedAsset.notes !== asset.notes,
-    hasManualCondition: asset.hasManualCondition || editedAsset.condition !== asset.condition,
-    hasManualRoom: asset.hasManualRoom || editedAsset.roomId !== asset.roomId,
+    ...asset,
+    ...details,
+    manualFields: addManualFields(asset.manualFields, changedFields),
     updatedAt: now,
   };
 }

@@ -88,21 +88,35 @@ export interface StatusConfirmation {
   statusConfirmedAt: Timestamp | null;
 }
 
-/** True for a field that the user set on site; an import reports a conflict before overwriting it. */
-export interface ManualFlags {
-  hasManualNotes: boolean;
-  hasManualCondition: boolean;
-  hasManualRoom: boolean;
-}
+/**
+ * The fields that an import does not overwrite without asking once the user has set them. The code
+ * identifies the asset, and the list is the authority on its name.
+ */
+export const PROTECTED_FIELDS = [
+  'type',
+  'brand',
+  'model',
+  'serialNumber',
+  'roomId',
+  'installYear',
+  'maintenanceIntervalMonths',
+  'lastMaintenanceDate',
+  'condition',
+  'notes',
+] as const satisfies readonly (keyof AssetDetails)[];
+
+export type ProtectedField = (typeof PROTECTED_FIELDS)[number];
 
 /** An unmapped CSV column. */
 export type ExtraColumn = [header: string, value: string];
 
-export interface Asset extends AssetDetails, StatusConfirmation, ManualFlags {
+export interface Asset extends AssetDetails, StatusConfirmation {
   id: string;
   buildingId: string;
   source: AssetSource;
   extra: ExtraColumn[];
+  /** The fields whose current value the user set by hand. */
+  manualFields: ProtectedField[];
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }

@@ -20,3 +20,7 @@ describe('createSafeFileName', () => {
 it('formats the local time as yyyyMMdd-HHmm', () => {
   expect(formatFileTimestamp(new Date(2025, 0, 5, 7, 3))).toBe('20250105-0703');
 });
+
+it('replaces square brackets, which Android rejects in a file URI', () => {
+  expect(createSafeFileName('Block [east]')).toBe('Block -east-');
+});

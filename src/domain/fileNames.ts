@@ -4,8 +4,9 @@ import { formatPlainDate } from './plainDate';
 const MAX_BYTE_COUNT = 100;
 const FALLBACK_NAME = 'untitled';
 
-// `%` and `#` are valid in a name, but have a meaning in the file URI that share targets receive.
-const RESERVED_CHARACTER_PATTERN = /[<>:"/\\|?*%#]/;
+// `%`, `#`, `[` and `]` are valid in a name, but have a meaning in a file URI: Android's URI parser
+// rejects brackets, which expo-file-system does not encode.
+const RESERVED_CHARACTER_PATTERN = /[<>:"/\\|?*%#[\]]/;
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|(com|lpt)[0-9¹²³]) *(\.|$)/i;
 

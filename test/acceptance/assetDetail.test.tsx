@@ -156,3 +156,20 @@ it('stores the room that the user creates before taking a photo', async () => {
   await screen.findByTestId('camera-preview');
   expect((await getAsset()).roomId).not.toBeNull();
 });
+
+it("keeps a changed form when the snackbar's View opens an added asset", async () => {
+  const { context } = await createTestBuilding({ assets: [{ code: 'AHU-01' }] });
+  await renderDashboard(context);
+  await pressText('Assets');
+  await pressButton('Add asset');
+  await typeText('Name', 'Water softener');
+  await pressButton('Save');
+  await pressText('AHU-01');
+  await typeText('Notes', 'Belt worn');
+
+  await pressText('View');
+  await screen.findByRole('heading', { name: 'NEW-001' });
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Belt worn');
+});

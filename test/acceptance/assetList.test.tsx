@@ -103,3 +103,13 @@ it('ends the selection and stays open when the user navigates back', async () =>
 
   expect(await screen.findByRole('heading', { name: 'Assets' })).toBeOnTheScreen();
 });
+
+it('empties the selection when the search changes', async () => {
+  await renderAssetList();
+  await pressButton('Select assets');
+  await pressButton('Select all');
+
+  await typeText('Search code, name or type', 'sump');
+
+  expect(await screen.findByText('0 selected')).toBeOnTheScreen();
+});

@@ -196,7 +196,7 @@ describe('columns step', () => {
 describe('review step', () => {
   it('overwrites a note from the site once the user ticks the conflict', async () => {
     const { context, buildingId } = await createTestBuilding({
-      assets: [{ name: 'Pump', notes: 'Leaks', hasManualNotes: true }],
+      assets: [{ name: 'Pump', notes: 'Leaks', manualFields: ['notes'] }],
     });
     await renderReviewStep(context, 'code;name;notes\nA-1;Pump;Fine\n');
     await pressText('Add and update');

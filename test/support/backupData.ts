@@ -59,7 +59,7 @@ export async function createSurveyedProject() {
       notes: 'Leak;\nsee photo "2"',
       status: 'found',
       extra: [['NL-SfB', '57.71']],
-      hasManualNotes: true,
+      manualFields: ['notes'],
     },
     { code: 'B-1', source: 'manual' },
   ]);

@@ -1,4 +1,4 @@
-import type { Asset } from '../../domain/entities';
+import type { Asset, ProtectedField } from '../../domain/entities';
 import { requireRecord } from '../../domain/errors';
 import { createMatchKey } from '../../domain/textKeys';
 import { type BatchListener, insertRows, updateRows } from '../bulkWrite';
@@ -13,7 +13,7 @@ import {
 } from './assetTable';
 
 const STATUS_COLUMNS = ['id', 'status', 'statusConfirmedAt', 'updatedAt'] as const;
-const ROOM_ASSIGNMENT_COLUMNS = ['id', 'roomId', 'hasManualRoom', 'updatedAt'] as const;
+const ROOM_ASSIGNMENT_COLUMNS = ['id', 'roomId', 'manualFields', 'updatedAt'] as const;
 
 export type AssetStatusRecord = Pick<Asset, (typeof STATUS_COLUMNS)[number]>;
 export type AssetRoomRecord = Pick<Asset, (typeof ROOM_ASSIGNMENT_COLUMNS)[number]>;
@@ -54,15 +54,20 @@ export function listAssetStatuses(
   ]);
 }
 
+/** Selects the assets whose column is one of ids. */
 export async function listAssetRooms(
   reader: Reader,
-  assetIds: string[],
+  column: 'id' | 'roomId',
+  ids: string[],
 ): Promise<AssetRoomRecord[]> {
   const rows = await reader.getAll<Pick<AssetRow, keyof AssetRoomRecord>>(
-    `SELECT ${ROOM_ASSIGNMENT_COLUMNS.join(', ')} FROM assets WHERE id IN ${JSON_LIST}`,
-    [JSON.stringify(assetIds)],
+    `SELECT ${ROOM_ASSIGNMENT_COLUMNS.join(', ')} FROM assets WHERE ${column} IN ${JSON_LIST}`,
+    [JSON.stringify(ids)],
   );
-  return rows.map((row) => ({ ...row, hasManualRoom: row.hasManualRoom === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    manualFields: JSON.parse(row.manualFields) as ProtectedField[],
+  }));
 }
 
 export function insertAssets(
@@ -98,7 +103,10 @@ export function updateAssetRooms(
   transaction: Transaction,
   records: AssetRoomRecord[],
 ): Promise<void> {
-  const createRow = (record: AssetRoomRecord) => record;
+  const createRow = (record: AssetRoomRecord) => ({
+    ...record,
+    manualFields: JSON.stringify(record.manualFields),
+  });
   return updateRows(
     transaction,
     { tableName: 'assets', columns: ROOM_ASSIGNMENT_COLUMNS, createRow },

@@ -1,4 +1,4 @@
-import type { Asset, ExtraColumn, ManualFlags } from '../../domain/entities';
+import type { Asset, ExtraColumn, ProtectedField } from '../../domain/entities';
 import { calculateNextDueDate } from '../../domain/maintenance';
 import { createMatchKey, createSearchKey, createSortKey } from '../../domain/textKeys';
 
@@ -16,9 +16,7 @@ const EDITABLE_COLUMNS = [
   'condition',
   'notes',
   'extra',
-  'hasManualNotes',
-  'hasManualCondition',
-  'hasManualRoom',
+  'manualFields',
   'updatedAt',
 ] as const;
 
@@ -34,14 +32,17 @@ export const ASSET_COLUMNS = [
   ...EDITABLE_COLUMNS,
 ] as const;
 
-export type AssetRow = Omit<Asset, 'extra' | keyof ManualFlags> &
-  Record<keyof ManualFlags, number> & { extra: string };
+export type AssetRow = Omit<Asset, 'extra' | 'manualFields'> & {
+  extra: string;
+  manualFields: string;
+};
 
 function createAssetRow(asset: Asset) {
   const { code, name, type, brand, model, serialNumber } = asset;
   return {
     ...asset,
     extra: JSON.stringify(asset.extra),
+    manualFields: JSON.stringify(asset.manualFields),
     codeKey: createMatchKey(code),
     sortKey: createSortKey(code),
     searchKey: createSearchKey([code, name, type, brand, model, serialNumber].join(' ')),
@@ -54,9 +55,7 @@ export function parseAssetRow(row: AssetRow): Asset {
   return {
     ...row,
     extra: JSON.parse(row.extra) as ExtraColumn[],
-    hasManualNotes: row.hasManualNotes === 1,
-    hasManualCondition: row.hasManualCondition === 1,
-    hasManualRoom: row.hasManualRoom === 1,
+    manualFields: JSON.parse(row.manualFields) as ProtectedField[],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { MediaPaths, Room, RoomDetails, Timestamp } from '../../domain/entities';
+import type { MediaPaths, Room, RoomDetails } from '../../domain/entities';
 import { requireRecord } from '../../domain/errors';
 import { createRoomMatchKey, createRoomSortKey } from '../../domain/roomKeys';
 import { insertRows, updateRows } from '../bulkWrite';
@@ -77,19 +77,6 @@ export async function deleteRoomRows(
   const draftPaths = await deleteCaptures('evidenceDrafts');
   await transaction.run(`DELETE FROM rooms WHERE id IN ${JSON_LIST}`, parameters);
   return [...evidencePaths, ...draftPaths];
-}
-
-/** Moves the room's assets to targetRoomId, or out of any room, as a change made on site. */
-export function moveRoomAssets(
-  transaction: Transaction,
-  roomId: string,
-  targetRoomId: string | null,
-  now: Timestamp,
-): Promise<void> {
-  return transaction.run(
-    'UPDATE assets SET roomId = ?, hasManualRoom = 1, updatedAt = ? WHERE roomId = ?',
-    [targetRoomId, now, roomId],
-  );
 }
 
 /** Moves the room's evidence and drafts to targetRoomId. */

@@ -10,6 +10,7 @@ import {
   EVIDENCE_KINDS,
   IMPORT_MODES,
   type PlainDate,
+  PROTECTED_FIELDS,
 } from '../entities';
 import { createAssetSchema, createBuildingSchema, projectSchema, roomSchema } from '../validation';
 import { BACKUP_FORMAT_VERSION, type BackupManifest, type BuildingBackup } from './backupFormat';
@@ -40,9 +41,7 @@ const assetSchema = createAssetSchema(LATEST_DATE).extend({
   statusConfirmedAt: timestampSchema.nullable(),
   source: z.enum(ASSET_SOURCES),
   extra: z.array(z.tuple([z.string(), z.string()])),
-  hasManualNotes: z.boolean(),
-  hasManualCondition: z.boolean(),
-  hasManualRoom: z.boolean(),
+  manualFields: z.array(z.enum(PROTECTED_FIELDS)),
 });
 
 const importRunSchema = z.object({

@@ -1,16 +1,14 @@
-import type { Asset, ImportRun, ManualFlags } from '../entities';
+import type { Asset, ImportRun } from '../entities';
 import { addImportedSuffix } from './assetFields';
 import { REJECTABLE_FIELDS } from './cellParsers';
 import type { FieldChange, PlannedMatch, ValueField } from './importPlan';
 import type { AssetRow } from './parseAssetRow';
 import type { RoomResolver } from './roomResolver';
 
-/** The flag that protects a field from being overwritten. */
-export const MANUAL_FLAGS: Partial<Record<FieldChange['field'], keyof ManualFlags>> = {
-  notes: 'hasManualNotes',
-  condition: 'hasManualCondition',
-  room: 'hasManualRoom',
-};
+/** Returns the name under which `manualFields` would hold the field of change. */
+export function getChangedField(change: FieldChange): string {
+  return change.field === 'room' ? 'roomId' : change.field;
+}
 
 /** The field whose rejected value an extra holds, by the header of that extra. */
 export type RejectedValueHeaders = Map<string, (typeof REJECTABLE_FIELDS)[number]>;
@@ -52,23 +50,23 @@ function listExtraChanges(
   row: AssetRow,
   rejectedHeaders: RejectedValueHeaders,
 ): FieldChange[] {
+  function isSuperseded(header: string): boolean {
+    const field = rejectedHeaders.get(header);
+    return field === 'room' ? row.room !== null : field !== undefined && field in row.values;
+  }
+
   const storedValues = new Map(asset.extra);
   const changes: FieldChange[] = [];
-  for (const [header, newValue] of row.extra) {
+  // An edited export has the rejected text in its extra column beside the corrected value.
+  for (const [header, newValue] of row.extra.filter(([header]) => !isSuperseded(header))) {
     const oldValue = storedValues.get(header) ?? null;
-    storedValues.delete(header);
     if (newValue !== oldValue) {
       changes.push({ field: 'extra', header, oldValue, newValue });
     }
   }
-  storedValues.forEach((oldValue, header) => {
-    const field = rejectedHeaders.get(header);
-    const hasValidValue =
-      field === 'room' ? row.room !== null : field !== undefined && field in row.values;
-    if (hasValidValue) {
-      changes.push({ field: 'extra', header, oldValue, newValue: null });
-    }
-  });
+  for (const [header, oldValue] of asset.extra.filter(([header]) => isSuperseded(header))) {
+    changes.push({ field: 'extra', header, oldValue, newValue: null });
+  }
   return changes;
 }
 
@@ -85,8 +83,7 @@ export function compareAsset(
     listExtraChanges(asset, row, rejectedHeaders),
   );
   for (const change of changes) {
-    const flag = MANUAL_FLAGS[change.field];
-    if (flag !== undefined && asset[flag]) {
+    if (asset.manualFields.some((field) => field === getChangedField(change))) {
       match.conflicts.push({ id: `${asset.id} ${change.field}`, change });
     } else {
       match.changes.push(change);

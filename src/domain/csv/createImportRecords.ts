@@ -2,7 +2,7 @@ import { createEmptyAsset } from '../assetEdits';
 import type { Asset, ExtraColumn, Room, Timestamp } from '../entities';
 import { createStatusConfirmation } from '../status';
 import { scaleSteps, type Steps, visitInSteps } from '../steps';
-import { MANUAL_FLAGS } from './compareAsset';
+import { getChangedField } from './compareAsset';
 import type { FieldChange, PlannedAddition, PlannedMatch, PlannedRoom } from './importPlan';
 import type { ResolvedPlan } from './resolveConflicts';
 
@@ -69,16 +69,18 @@ export function* createImportRecords(
   }
 
   function updateAsset({ asset, changes }: PlannedMatch): void {
-    const updatedAsset = { ...asset, extra: mergeExtra(asset.extra, changes), updatedAt: now };
+    const changedFields = changes.map(getChangedField);
+    const updatedAsset = {
+      ...asset,
+      extra: mergeExtra(asset.extra, changes),
+      manualFields: asset.manualFields.filter((field) => !changedFields.includes(field)),
+      updatedAt: now,
+    };
     for (const change of changes) {
       if (change.field === 'room') {
         updatedAsset.roomId = getRoomId(change.newValue);
       } else if (change.field !== 'extra') {
         Object.assign(updatedAsset, { [change.field]: change.newValue });
-      }
-      const flag = MANUAL_FLAGS[change.field];
-      if (flag !== undefined) {
-        updatedAsset[flag] = false;
       }
     }
     records.updatedAssets.push(updatedAsset);

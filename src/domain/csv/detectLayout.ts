@@ -1,4 +1,5 @@
 import { scaleSteps, type Steps } from '../steps';
+import { REQUIRED_FIELDS } from './assetFields';
 import { createHeaderKey, findHeaderMatch } from './headerKeys';
 import { type CsvRow, IMPORT_DELIMITERS, type ImportDelimiter, parseRows } from './parseRows';
 import { IMPORT_LIMITS } from './refusals';
@@ -27,7 +28,9 @@ function countMatchedFields(values: string[]): number {
     .slice(0, IMPORT_LIMITS.columnCount)
     .filter((value) => value.length <= MAX_HEADER_LENGTH)
     .flatMap((value) => findHeaderMatch(createHeaderKey(value))?.field ?? []);
-  return new Set(fields).size;
+  const fieldCount = new Set(fields).size;
+  // One match can be a data cell that equals a header, such as `Brand`, which is Dutch for fire.
+  return fieldCount > 1 || REQUIRED_FIELDS.some((field) => fields.includes(field)) ? fieldCount : 0;
 }
 
 /** The right delimiter splits most rows into the same number of cells. */

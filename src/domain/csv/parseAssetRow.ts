@@ -48,7 +48,9 @@ export function createAssetRowParser(
     .filter(({ column, field }) => field !== null || !derivedColumns.includes(column));
 
   function findSkipReason(row: CsvRow, code: string, name: string) {
-    if (row.cells.length > table.width) {
+    // When every line ends in a delimiter, a shifted value lands under the blank last header.
+    const maxValueCount = row.cellCount > table.width ? table.namedWidth : table.width;
+    if (row.cells.length > maxValueCount) {
       return 'shiftedCells';
     }
     if (code === '' || name === '') {

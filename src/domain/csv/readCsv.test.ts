@@ -44,6 +44,12 @@ describe('layout', () => {
     expect(layout).toMatchObject({ delimiter: '\t', headerRowNumber: 2 });
   });
 
+  it('does not take a data row for the header because one cell equals a synonym', () => {
+    const { layout } = readContent('Nr;Object;Discipline\n1;Pomp;Water\n2;Melder;Brand\n');
+
+    expect(layout?.headerRowNumber).toBe(1);
+  });
+
   it('uses the header row that the user chose', () => {
     expect(readCells('code;name\nNr;Anlage\n1;Lift\n', { headerRowNumber: 2 })).toEqual([
       ['Nr', 'Anlage'],

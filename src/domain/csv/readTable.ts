@@ -12,6 +12,8 @@ export interface CsvTable {
   rows: CsvRow[];
   /** The number of cells in the header row. A row with a value beyond it may have shifted. */
   width: number;
+  /** Like width, without the blank cells at the end of the header row. */
+  namedWidth: number;
 }
 
 function repeatsHeader({ cells }: CsvRow, headerKeys: string[]): boolean {
@@ -55,5 +57,10 @@ export function* readTable(text: string, layout: CsvLayout): Steps<CsvTable | Im
   if (indexes.length > IMPORT_LIMITS.columnCount) {
     return { reason: 'tooManyColumns' };
   }
-  return { columns: createColumns(indexes, headerCells, samples), rows, width };
+  return {
+    columns: createColumns(indexes, headerCells, samples),
+    rows,
+    width,
+    namedWidth: headerCells.length,
+  };
 }

@@ -33,8 +33,12 @@ export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
   return {
     filter,
     query: useAssetPages(filter),
+    // Empties the selection, so that no action applies to rows that the new criteria hide.
     updateCriteria: (changes: AssetCriteria) =>
-      updateAssetList(routeKey, { criteria: { ...criteria, ...changes } }),
+      updateAssetList(routeKey, {
+        criteria: { ...criteria, ...changes },
+        selectedIds: selectedIds && new Set(),
+      }),
     // Reads the criteria when called, so that a keystroke does not render every row again.
     openAsset: useCallback(
       (assetId: string) => {

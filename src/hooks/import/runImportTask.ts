@@ -3,11 +3,13 @@ import { type ImportTask, useImportWizardStore } from '../../store/useImportWiza
 
 /**
  * Runs one task of the wizard and shows its progress. Returns null when another task is running, or
- * when the wizard was closed in the meantime.
+ * when the wizard was closed in the meantime. showResult runs before the progress is hidden, so that
+ * the previous step is not mounted again for one render.
  */
 export async function runImportTask<Result>(
   initialTask: ImportTask,
   runTask: (onProgress: ProgressListener) => Promise<Result>,
+  showResult: (result: Result) => void,
 ): Promise<Result | null> {
   const { getState, setState } = useImportWizardStore;
   if (getState().task !== null) {
@@ -24,7 +26,11 @@ export async function runImportTask<Result>(
         setState({ task });
       }
     });
-    return isCurrent() ? result : null;
+    if (!isCurrent()) {
+      return null;
+    }
+    showResult(result);
+    return result;
   } finally {
     if (isCurrent()) {
       setState({ task: null });

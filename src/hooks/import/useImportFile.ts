@@ -20,15 +20,20 @@ export function useImportFile() {
   const showReadError = () => showSnackbar({ text: t('import.file.readFailed'), isError: true });
 
   async function readFile(getFile: () => Promise<ImportFile | null>, format: FormatChoice) {
-    const result = await runImportTask({ kind: 'reading', fraction: null }, async (onProgress) => {
-      const file = await getFile();
-      return file && { file, ...(await readImportFile(context, { file, format, onProgress })) };
-    });
-    if (result !== null) {
-      const { mapping, ...source } = result;
-      useImportWizardStore.setState({ source: { ...source, format } });
-      updateImportOptions({ mapping, dateOrder: null, building: null });
-    }
+    await runImportTask(
+      { kind: 'reading', fraction: null },
+      async (onProgress) => {
+        const file = await getFile();
+        return file && { file, ...(await readImportFile(context, { file, format, onProgress })) };
+      },
+      (result) => {
+        if (result !== null) {
+          const { mapping, ...source } = result;
+          useImportWizardStore.setState({ source: { ...source, format } });
+          updateImportOptions({ mapping, dateOrder: null, building: null });
+        }
+      },
+    );
   }
 
   return {

@@ -25,13 +25,14 @@ export function useImportPlan(buildingId: string) {
     }
     const options = { ...currentOptions, mode };
     try {
-      const plan = await runImportTask({ kind: 'planning', fraction: null }, (onProgress) =>
-        planImport(context, { buildingId, table, options, onProgress }),
+      await runImportTask(
+        { kind: 'planning', fraction: null },
+        (onProgress) => planImport(context, { buildingId, table, options, onProgress }),
+        (plan) => {
+          useImportWizardStore.setState({ plan, options, acceptedConflictIds: new Set() });
+          showImportStep('review');
+        },
       );
-      if (plan !== null) {
-        useImportWizardStore.setState({ plan, options, acceptedConflictIds: new Set() });
-        showImportStep('review');
-      }
     } catch {
       showSnackbar({ text: t('import.review.planFailed'), isError: true });
     }
@@ -40,12 +41,12 @@ export function useImportPlan(buildingId: string) {
   async function confirmImport(plan: ResolvedPlan, fileName: string): Promise<void> {
     // The error of an earlier attempt must not stay visible over the summary.
     hideSnackbar();
-    const outcome = await runImportTask({ kind: 'writing', fraction: 0 }, (onProgress) =>
-      writePlan({ plan, fileName, onProgress }),
+    const outcome = await runImportTask(
+      { kind: 'writing', fraction: 0 },
+      (onProgress) => writePlan({ plan, fileName, onProgress }),
+      ({ isOk }) => isOk && showImportStep('summary'),
     );
-    if (outcome?.isOk) {
-      showImportStep('summary');
-    } else if (hasErrorCode(outcome?.error, 'staleImportPlan')) {
+    if (outcome?.isOk === false && hasErrorCode(outcome.error, 'staleImportPlan')) {
       await reviewImport(plan.mode);
     }
   }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '../../components/common/AddButton';
@@ -24,8 +24,10 @@ export function RoomsScreen({ navigation, route }: ScreenProps<'Rooms'>) {
     overview !== undefined &&
     overview.rooms.length + calculateProgress(overview.unassignedCounts).assetCount > 0;
   const addRoom = () => setIsAddingRoom(true);
-  const openRoom = (roomId: string | null) =>
-    navigation.navigate('RoomDetail', { buildingId, roomId });
+  const openRoom = useCallback(
+    (roomId: string | null) => navigation.navigate('RoomDetail', { buildingId, roomId }),
+    [navigation, buildingId],
+  );
 
   return (
     <Screen

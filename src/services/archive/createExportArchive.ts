@@ -60,6 +60,9 @@ export async function createExportArchive(
     return getSource(files, path, uri);
   }
 
+  // Earlier archives can be gigabytes, and would otherwise stay until the next launch.
+  await files.deleteDirectory(files.getCacheUri(EXPORT_DIRECTORY));
+
   try {
     const sources = await collectSources({ createUri, addText });
     const stagedUri = createUri();

@@ -5,6 +5,7 @@ import {
 } from '../../database/assets/assetRepository';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
+import { assignRoom } from './assignRoom';
 
 export interface MoveAssetsInput {
   buildingId: string;
@@ -24,12 +25,9 @@ export function moveAssets(
   { buildingId, assetIds, roomId }: MoveAssetsInput,
 ): Promise<AssetMove> {
   return writeToBuilding(context, buildingId, async (transaction, now) => {
-    const records = await listAssetRooms(transaction, assetIds);
+    const records = await listAssetRooms(transaction, 'id', assetIds);
     const previousRecords = records.filter((record) => record.roomId !== roomId);
-    await updateAssetRooms(
-      transaction,
-      previousRecords.map(({ id }) => ({ id, roomId, hasManualRoom: true, updatedAt: now })),
-    );
+    await assignRoom(transaction, previousRecords, roomId, now);
     return { buildingId, previousRecords };
   });
 }

@@ -37,6 +37,15 @@ it('leaves only the archive in the cache, named after the project and the time',
   ]);
 });
 
+it('removes an earlier archive from the cache', async () => {
+  const { context } = await createSurveyedProject();
+  await context.files.writeFile(context.files.getCacheUri('exports/earlier.zip'), 'archive');
+
+  const backup = await createBackup(context, null);
+
+  expect(listCacheUris(context)).toEqual([backup.uri]);
+});
+
 it('counts a photo whose file is missing', async () => {
   const { context, photo } = await createSurveyedProject();
   await context.files.deleteFile(context.files.getDocumentUri(photo.filePath));

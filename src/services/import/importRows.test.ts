@@ -26,6 +26,12 @@ describe('skipped rows', () => {
     expect(plan.skippedRows).toEqual([{ rowNumber: 2, reason }]);
   });
 
+  it('skips a shifted row in a file whose lines all end in a delimiter', async () => {
+    const { plan } = await importIntoEmptyBuilding('code,name,notes,\nA-1,Pump, large,Leaks,\n');
+
+    expect(plan.skippedRows).toEqual([{ rowNumber: 2, reason: 'shiftedCells' }]);
+  });
+
   it('imports the first valid row of a repeated code and names it in the others', async () => {
     const { plan } = await importIntoEmptyBuilding('code;name\nÉ1;\nÉ1;Pump\ne\u03011;Fan\n');
 

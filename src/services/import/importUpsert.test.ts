@@ -1,9 +1,12 @@
 import { createTestBuilding } from '../../../test/support/createTestContext';
 import { importCsvText, planCsvText } from '../../../test/support/importCsv';
 import { getAssetByCode, seedAssets, seedRoom } from '../../../test/support/seedData';
+import { getAssetDetails } from '../../domain/assetEdits';
 import type { ImportOptions } from '../../domain/csv/importQuestions';
 import { resolveConflicts } from '../../domain/csv/resolveConflicts';
 import type { Asset } from '../../domain/entities';
+import { saveAsset } from '../assets/saveAsset';
+import { saveRoom } from '../rooms/saveRoom';
 import { applyImportPlan } from './applyImportPlan';
 
 const UPSERT = { mode: 'upsert' } as const;
@@ -78,6 +81,15 @@ describe('values', () => {
 
     expect(await getAsset()).toMatchObject({ installYear: 1999, extra: [] });
   });
+
+  it('removes a rejected value that an edited export still has beside the valid one', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset();
+    await upsertText('code;name;condition\nA-1;Pump;6\n');
+
+    await upsertText('code;name;condition;condition (imported)\nA-1;Pump;2;6\n');
+
+    expect(await getAsset()).toMatchObject({ condition: 2, extra: [] });
+  });
 });
 
 describe('rooms', () => {
@@ -123,9 +135,7 @@ describe('conflicts', () => {
   const SITE_VALUES = {
     notes: 'Leaks',
     condition: 4,
-    hasManualNotes: true,
-    hasManualCondition: true,
-    hasManualRoom: true,
+    manualFields: ['notes', 'condition', 'roomId'],
   } as const;
   const TEXT = 'code;name;notes;condition;room\nA-1;Pump;Fine;1;Roof\n';
 
@@ -154,10 +164,35 @@ describe('conflicts', () => {
 
     expect(await getAsset()).toMatchObject({
       notes: 'Fine',
-      hasManualNotes: false,
+      manualFields: ['condition', 'roomId'],
       condition: 4,
       roomId: null,
     });
+  });
+
+  it('keeps a serial number that was corrected in the form', async () => {
+    const { context, buildingId, getAsset, upsertText } = await createBuildingWithAsset({
+      serialNumber: 'S-1',
+    });
+    const asset = await getAsset();
+    const details = { ...getAssetDetails(asset), serialNumber: 'S-7' };
+    await saveAsset(context, { buildingId, assetId: asset.id, details });
+
+    await upsertText('code;name;serial_number\nA-1;Pump;S-1\n');
+
+    expect((await getAsset())?.serialNumber).toBe('S-7');
+  });
+
+  it('keeps an asset in a room that was renamed on site', async () => {
+    const { context, buildingId, roomId, getAsset, upsertText } = await createBuildingWithAsset(
+      {},
+      ['TR1', '1'],
+    );
+    await saveRoom(context, { buildingId, roomId, details: { name: 'Boiler room', floor: '1' } });
+
+    await upsertText('code;name;room;floor\nA-1;Pump;TR1;1\n');
+
+    expect((await getAsset())?.roomId).toBe(roomId);
   });
 
   it('overwrites values from an earlier import without a conflict', async () => {

@@ -1,5 +1,6 @@
-import { deleteRoomRows, moveRoomAssets } from '../../database/rooms/roomRepository';
+import { deleteRoomRows } from '../../database/rooms/roomRepository';
 import type { Room } from '../../domain/entities';
+import { reassignRoomAssets } from '../assets/assignRoom';
 import { deleteMediaFiles } from '../evidence/deleteMediaFiles';
 import type { StorageContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
@@ -10,7 +11,7 @@ export async function deleteRoom(
   { id, buildingId }: Pick<Room, 'id' | 'buildingId'>,
 ): Promise<void> {
   const mediaPaths = await writeToBuilding(context, buildingId, async (transaction, now) => {
-    await moveRoomAssets(transaction, id, null, now);
+    await reassignRoomAssets(transaction, id, null, now);
     return deleteRoomRows(transaction, [id]);
   });
   await deleteMediaFiles(context.files, mediaPaths);

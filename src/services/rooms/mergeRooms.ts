@@ -1,8 +1,5 @@
-import {
-  deleteRoomRows,
-  moveRoomAssets,
-  moveRoomCaptures,
-} from '../../database/rooms/roomRepository';
+import { deleteRoomRows, moveRoomCaptures } from '../../database/rooms/roomRepository';
+import { reassignRoomAssets } from '../assets/assignRoom';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
@@ -21,7 +18,7 @@ export async function mergeRooms(
     throw new Error(`sourceRoomId and targetRoomId are both ${sourceRoomId}`);
   }
   await writeToBuilding(context, buildingId, async (transaction, now) => {
-    await moveRoomAssets(transaction, sourceRoomId, targetRoomId, now);
+    await reassignRoomAssets(transaction, sourceRoomId, targetRoomId, now);
     await moveRoomCaptures(transaction, sourceRoomId, targetRoomId);
     await deleteRoomRows(transaction, [sourceRoomId]);
   });

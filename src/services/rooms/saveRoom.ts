@@ -7,6 +7,7 @@ import {
 } from '../../database/rooms/roomRepository';
 import type { RoomDetails } from '../../domain/entities';
 import { DomainError } from '../../domain/errors';
+import { reassignRoomAssets } from '../assets/assignRoom';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
@@ -22,7 +23,7 @@ export function saveRoom(
   context: DatabaseContext,
   { buildingId, roomId, details }: SaveRoomInput,
 ): Promise<string> {
-  return writeToBuilding(context, buildingId, async (transaction) => {
+  return writeToBuilding(context, buildingId, async (transaction, now) => {
     const matchingRoom = await findRoom(transaction, buildingId, details);
     if (matchingRoom !== null && matchingRoom.id !== roomId) {
       throw new DomainError(
@@ -38,6 +39,10 @@ export function saveRoom(
       return id;
     }
     await updateRoom(transaction, { ...(await getRoom(transaction, roomId)), ...details });
+    if (matchingRoom === null) {
+      // The list still has the old name or floor, and importing it must not move the assets out.
+      await reassignRoomAssets(transaction, roomId, roomId, now);
+    }
     return roomId;
   });
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../../components/common/FormScreen';
@@ -24,7 +24,7 @@ export function NewAssetForm({ buildingId, initialDetails }: NewAssetFormProps) 
       text: t('assets.added', { code }),
       action: {
         label: t('assets.view'),
-        onPress: () => navigation.navigate('AssetDetail', { assetId }),
+        onPress: () => navigation.dispatch(StackActions.push('AssetDetail', { assetId })),
       },
     });
   });

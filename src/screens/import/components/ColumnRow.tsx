@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { DropdownField } from '../../../components/common/DropdownField';
 import { FieldRow } from '../../../components/common/FieldRow';
 import { Notice } from '../../../components/common/Notice';
-import { IMPORT_FIELDS, type ImportField, REQUIRED_FIELDS } from '../../../domain/csv/assetFields';
+import type { ImportField } from '../../../domain/csv/assetFields';
 import type { CsvColumn } from '../../../domain/csv/columns';
 import { abbreviateCell } from '../../../i18n/importLabels';
 import { SPACING } from '../../../theme/dimensions';
@@ -16,18 +16,21 @@ const UNMAPPED = 'unmapped';
 interface ColumnRowProps {
   column: CsvColumn;
   field: ImportField | null;
+  fieldOptions: { value: ImportField; label: string }[];
   /** False when the column is dropped unless it is mapped. */
   isKeptAsExtra: boolean;
   onChange: (field: ImportField | null) => void;
 }
 
-export function ColumnRow({ column, field, isKeptAsExtra, onChange }: ColumnRowProps) {
+export function ColumnRow({
+  column,
+  field,
+  fieldOptions,
+  isKeptAsExtra,
+  onChange,
+}: ColumnRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const fieldOptions = IMPORT_FIELDS.map(({ field: value }) => {
-    const isRequired = REQUIRED_FIELDS.some((requiredField) => requiredField === value);
-    return { value, label: t(`fields.${value}`) + (isRequired ? ' *' : '') };
-  });
   const unmappedLabel = isKeptAsExtra
     ? t('import.columns.extraColumn')
     : t('import.columns.notImported');

@@ -8,6 +8,7 @@ import { IconLabel } from '../../../components/common/IconLabel';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { SectionHeader } from '../../../components/common/SectionHeader';
+import { IMPORT_FIELDS, REQUIRED_FIELDS } from '../../../domain/csv/assetFields';
 import { getMappedField, setMappedField } from '../../../domain/csv/columnMapping';
 import {
   type ImportOptions,
@@ -47,6 +48,10 @@ export function ColumnsStep({ buildingId, header, source, table }: ColumnsStepPr
   const { columns } = table;
   const questions = useMemo(() => listQuestions(table, mapping), [table, mapping]);
   const derivedColumns = useMemo(() => listDerivedColumns(columns), [columns]);
+  const fieldOptions = IMPORT_FIELDS.map(({ field: value }) => {
+    const isRequired = REQUIRED_FIELDS.some((requiredField) => requiredField === value);
+    return { value, label: t(`fields.${value}`) + (isRequired ? ' *' : '') };
+  });
   const askedQuestion = questions.find(({ kind }) => kind === askedKind);
 
   function continueToReview() {
@@ -107,6 +112,7 @@ export function ColumnsStep({ buildingId, header, source, table }: ColumnsStepPr
           <ColumnRow
             column={column}
             field={getMappedField(mapping, column.index)}
+            fieldOptions={fieldOptions}
             isKeptAsExtra={column.sample !== null && !derivedColumns.includes(column)}
             onChange={(field) =>
               updateImportOptions({ mapping: setMappedField(mapping, column.index, field) })

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,11 @@ interface RoomListProps {
   onOpenRoom: (roomId: string | null) => void;
 }
 
-export function RoomList({ rooms, unassignedCounts, onOpenRoom }: RoomListProps) {
+export const RoomList = memo(function RoomList({
+  rooms,
+  unassignedCounts,
+  onOpenRoom,
+}: RoomListProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
 
@@ -94,4 +98,4 @@ export function RoomList({ rooms, unassignedCounts, onOpenRoom }: RoomListProps)
       />
     </>
   );
-}
+});
