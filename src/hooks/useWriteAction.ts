@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,28 +12,32 @@ export type WriteOutcome<Result> = { isOk: true; result: Result } | { isOk: fals
 
 /**
  * Binds a service that writes. The returned function never rejects: it refreshes every query,
- * and shows a failure in the snackbar unless the caller displays it (inlineErrorCode).
+ * and shows a failure in the snackbar unless the caller displays it (inlineErrorCode). The caller
+ * has already applied the write to updatedQueries, which are refreshed only after a failure.
  */
 export function useWriteAction<Input, Result>(
   service: (context: ServiceContext, input: Input) => Promise<Result>,
   inlineErrorCode?: DomainErrorCode,
-): (input: Input) => Promise<WriteOutcome<Result>> {
+): (input: Input, updatedQueries?: Query[]) => Promise<WriteOutcome<Result>> {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const { t } = useTranslation();
 
   return useCallback(
-    async (input) => {
+    async (input, updatedQueries = []) => {
       hideErrorSnackbar();
       try {
-        return { isOk: true, result: await service(context, input) };
+        const result = await service(context, input);
+        void queryClient.invalidateQueries({
+          predicate: (query) => !updatedQueries.includes(query),
+        });
+        return { isOk: true, result };
       } catch (error) {
         if (inlineErrorCode === undefined || !hasErrorCode(error, inlineErrorCode)) {
           showSnackbar({ text: formatWriteError(t, error), isError: true });
         }
-        return { isOk: false, error };
-      } finally {
         void queryClient.invalidateQueries();
+        return { isOk: false, error };
       }
     },
     [service, inlineErrorCode, context, queryClient, t],

@@ -1,9 +1,10 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssetListItem } from '../../database/assets/assetListQueries';
 import type { Page } from '../../database/paging';
+import type { AssetFilter } from '../../domain/assetFilter';
 import {
   setAssetStatus,
   type SetAssetStatusInput,
@@ -25,6 +26,13 @@ function applyStatus(cachedPages: CachedPages, { assetIds, status }: SetAssetSta
   return { ...cachedPages, pages };
 }
 
+/** True when applyStatus leaves the list correct, so that its loaded pages need not be read again. */
+function canUpdateInCache({ queryKey, state }: Query): boolean {
+  const filter = queryKey[1] as AssetFilter;
+  const isCurrent = state.fetchStatus === 'idle' && !state.isInvalidated;
+  return isCurrent && filter.status === undefined;
+}
+
 /**
  * Returns a function that saves a status at once and offers Undo. subject names the assets in the
  * snackbar. The function resolves to false when the write failed.
@@ -40,13 +48,17 @@ export function useSetAssetStatus() {
     async (input: SetAssetStatusInput, subject: string): Promise<boolean> => {
       // The rows change before the write; the refresh after it reverts them if it fails.
       const listQueries = { queryKey: [ASSET_PAGES_KEY] };
+      const updatedLists = queryClient
+        .getQueryCache()
+        .findAll(listQueries)
+        .filter(canUpdateInCache);
       await queryClient.cancelQueries(listQueries);
       queryClient.setQueriesData<CachedPages>(
         listQueries,
         (cachedPages) => cachedPages && applyStatus(cachedPages, input),
       );
 
-      const outcome = await saveStatus(input);
+      const outcome = await saveStatus(input, updatedLists);
       if (outcome.isOk) {
         playHapticFeedback();
         showSnackbar({
