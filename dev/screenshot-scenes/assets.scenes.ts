@@ -60,7 +60,7 @@ defineScene('new asset', 'demo', async (app) => {
   await app.typeText(t('fields.installYear'), '2999');
   await app.tapButton(t('common.save'));
   await app.saveScreenshot('asset-new-invalid');
-  await app.tapRole('combobox', t('fields.lastMaintenanceDate'));
+  await app.tapButton(t('fields.lastMaintenanceDate'));
   await app.saveScreenshot('asset-date-picker');
 });
 

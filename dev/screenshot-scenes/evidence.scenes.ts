@@ -34,7 +34,7 @@ defineScene('photo @main', 'demo', async (app) => {
   await app.tapRole('checkbox', /^AHU-01/);
   await app.typeText(t('evidence.caption'), 'Supply side, behind the door');
   await app.saveScreenshot('evidence-sheet');
-  await app.tapRole('combobox', t('evidence.category'));
+  await app.tapButton(t('evidence.category'));
   await app.saveScreenshot('evidence-sheet-category');
   await app.tapText(t('category.defect'));
   await app.tapButton(t('evidence.searchAssets'));

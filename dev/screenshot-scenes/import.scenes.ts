@@ -49,13 +49,13 @@ defineScene('import a list @main', 'demo', async (app) => {
   await app.saveScreenshot('import-start');
   await pickFile(app, t('import.start.chooseFile'), 'installaties.csv', DUTCH_LIST);
   await app.saveScreenshot('import-file');
-  await app.tapRole('combobox', t('import.file.headerRow'));
+  await app.tapButton(t('import.file.headerRow'));
   await app.saveScreenshot('import-header-row');
   await app.tapText(t('import.rowNumber', { rowNumber: 3 }));
 
   await app.tapButton(t('import.continue'));
   await app.saveScreenshot('import-columns');
-  await app.tapRole('combobox', t('import.columns.fieldFor', { header: 'Omschrijving' }));
+  await app.tapButton(t('import.columns.fieldFor', { header: 'Omschrijving' }));
   await app.saveScreenshot('import-field-list');
   await app.tapText(`${t('fields.name')} *`);
   await app.tapButton(t('common.close'));

@@ -23,7 +23,7 @@ export interface FileStore {
 
   /** Returns null when the file is missing. */
   getFileInfo(uri: string): Promise<{ byteCount: number; modifiedAt: Date } | null>;
-  /** Returns the unencoded names of the files directly in the directory; none when it is missing. */
+  /** Returns the unencoded file names of a directory without subdirectories; none when it is missing. */
   listFileNames(directoryUri: string): Promise<string[]>;
   /** Includes subdirectories; 0 when the directory is missing. */
   getDirectoryByteCount(directoryUri: string): Promise<number>;

@@ -27,6 +27,9 @@ import type { RouteParameters } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
+/** From iOS 26, a swipe anywhere goes back, which competes with panning a zoomed photo. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { dark, colors } = useTheme();
   const navigationTheme = {
@@ -50,9 +53,13 @@ export function RootNavigator() {
         <Stack.Screen name="Rooms" component={RoomsScreen} />
         <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
         <Stack.Screen name="AddAssetToRoom" component={AddAssetToRoomScreen} />
-        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="EvidenceGallery" component={EvidenceGalleryScreen} />
-        <Stack.Screen name="EvidenceViewer" component={EvidenceViewerScreen} />
+        <Stack.Screen
+          name="EvidenceViewer"
+          component={EvidenceViewerScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen name="LinkEvidence" component={LinkEvidenceScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

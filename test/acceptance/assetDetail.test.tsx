@@ -77,7 +77,7 @@ it('saves every field', async () => {
   await typeText('Serial number', '00123');
   await typeText('Install year', '2014');
   await typeText('Interval (months)', '12');
-  await pressRole('combobox', 'Last maintenance');
+  await pressButton('Last maintenance');
   fireEvent.changeText(screen.getByTestId('date-picker'), '2025-01-31');
   await saveAsset();
 
@@ -97,7 +97,7 @@ it('saves every field', async () => {
 it('clears the last maintenance date from the picker', async () => {
   const { getAsset } = await renderFirstAsset({ lastMaintenanceDate: '2024-01-15' });
 
-  await pressRole('combobox', 'Last maintenance');
+  await pressButton('Last maintenance');
   fireEvent.press(screen.getAllByText(/^clear$/i).at(-1));
   await saveAsset();
 

@@ -5,7 +5,7 @@ import { listProjectSummaries } from '../../src/database/projects/projectReposit
 import { createTestBuilding, createTestContext } from '../support/createTestContext';
 import { renderApp, renderAsset } from '../support/renderApp';
 import { PROJECT_NAME } from '../support/seedData';
-import { pressButton, pressRole } from '../support/userActions';
+import { pressButton } from '../support/userActions';
 
 it('opens the untouched data when a retry succeeds after a failed start', async () => {
   const { context } = await createTestBuilding();
@@ -45,7 +45,7 @@ it('shows an error screen when a component throws', async () => {
   }
   await renderAsset({ ...context, DatePicker: ThrowingDatePicker }, 'P-1');
 
-  await pressRole('combobox', 'Last maintenance');
+  await pressButton('Last maintenance');
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   consoleError.mockRestore();

@@ -9,6 +9,7 @@ import { createMemoryFileStore } from '../fakes/memoryFileStore';
 import { FILE_STORE_CONTRACT } from './fileStoreContract';
 
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/expoFileSystemMock'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../fakes/expoFileSystemMock'));
 
 let rootDirectory: string;
 

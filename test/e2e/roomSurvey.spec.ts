@@ -26,7 +26,7 @@ test('a surveyed room has its statuses and photos after a reload', async ({ page
   await app.tapButton('Save and take another');
   await app.tapButton('Take photo');
   await app.tapButton('Keep');
-  await app.tapRole('combobox', 'Category');
+  await app.tapButton('Category');
   await app.tapText('Defect');
   await app.typeText('Caption', 'Rust at the base');
   await app.tapButton('Save');

@@ -79,7 +79,7 @@ test('field work survives a corrected list, the handover, a backup, an erase and
   for (let roomNumber = 1; roomNumber <= ROOM_COUNT; roomNumber += 1) {
     await surveyRoom(app, roomNumber);
     await app.tapButton('More actions');
-    await app.tapRole('menuitem', 'Next room');
+    await app.tapButton('Next room');
   }
   await app.getByRole('heading', 'Room 1').waitFor();
   await moveAndAddAssets(app);

@@ -1,6 +1,6 @@
 // A model of expo-file-system's native behaviour, including the calls that throw. Install it with:
 //   jest.mock('expo-file-system', () => jest.requireActual('../fakes/expoFileSystemMock'));
-// and call resetFileSystemMock before each test.
+// likewise for 'expo-file-system/legacy', and call resetFileSystemMock before each test.
 
 import path from 'node:path/posix';
 
@@ -211,3 +211,8 @@ export const Paths = {
   join: joinPath,
   parse: path.parse,
 };
+
+/** From `expo-file-system/legacy`. */
+export async function readDirectoryAsync(uri: string) {
+  return new Directory(uri).list().map((entry) => decodeURIComponent(path.basename(entry.uri)));
+}

@@ -35,7 +35,7 @@ export async function typeText(label: Name, text: string) {
 
 /** Opens the DropdownField with the given label and picks an option. */
 export async function chooseOption(fieldLabel: Name, optionLabel: Name) {
-  await pressRole('combobox', fieldLabel);
+  await pressButton(fieldLabel);
   const list = await screen.findByLabelText(/ flatlist$/, { includeHiddenElements: true });
   await pressElement(within(list).getByText(optionLabel, { includeHiddenElements: true }));
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type AssetStatus, CONFIRMED_STATUSES, type ConfirmedStatus } from '../../domain/entities';
-import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/dimensions';
+import { RADIUS, SPACING } from '../../theme/dimensions';
 import { STATUS_ICONS } from '../../theme/icons';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { useColors } from '../../theme/themedStyles';
 import { STATUS_TONES } from '../../theme/tones';
 import { AppIcon } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
+import { FittedText } from '../common/FittedText';
 import { Touchable } from '../common/Touchable';
 
 interface StatusButtonsProps {
@@ -45,16 +45,13 @@ export function StatusButtons({ currentStatus, disabled, onSelect }: StatusButto
               name={isCurrent ? STATUS_ICONS[status].filled : STATUS_ICONS[status].outlined}
               color={isCurrent ? 'background' : tone}
             />
-            <AppText
+            <FittedText
               variant="chip"
-              numberOfLines={label.includes(' ') ? 2 : 1}
-              adjustsFontSizeToFit
               color={isCurrent ? 'background' : 'text'}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={layoutStyles.centeredText}
             >
               {label}
-            </AppText>
+            </FittedText>
           </Touchable>
         );
       })}

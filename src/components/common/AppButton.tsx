@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import type { IconName } from '../../theme/icons';
 import { useColors } from '../../theme/themedStyles';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'text' | 'dangerText';
@@ -58,9 +58,9 @@ export function AppButton({
       ) : (
         icon && <AppIcon name={icon} size={background ? 20 : 18} color={content} />
       )}
-      <AppText variant={background ? 'title' : 'label'} color={content} style={styles.label}>
+      <FittedText variant={background ? 'title' : 'label'} color={content} style={styles.label}>
         {label}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }

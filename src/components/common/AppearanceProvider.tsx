@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { selectLanguage, type Settings } from '../../domain/settings';
 import { useForegroundListener } from '../../hooks/useForegroundListener';
 import { createI18n } from '../../i18n/createI18n';
+import { useDialogStore } from '../../store/useDialogStore';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { DARK_THEME, LIGHT_THEME } from '../../theme/paperTheme';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -39,12 +40,17 @@ export function AppearanceProvider({
   const phoneScheme = useColorScheme();
   const scheme = settings.appearance === 'system' ? phoneScheme : settings.appearance;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  // Paper's modal does not hide the screen behind it from screen readers.
+  const isDialogOpen = useDialogStore((state) => state.openCount > 0);
 
   return (
     <I18nextProvider i18n={i18n}>
       <PaperProvider theme={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        <View style={[layoutStyles.fill, { backgroundColor: theme.colors.background }]}>
+        <View
+          aria-hidden={isDialogOpen}
+          style={[layoutStyles.fill, { backgroundColor: theme.colors.background }]}
+        >
           <ErrorBoundary>{children}</ErrorBoundary>
         </View>
       </PaperProvider>

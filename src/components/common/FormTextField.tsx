@@ -4,6 +4,7 @@ import {
   useController,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { TextField, type TextFieldProps } from './TextField';
@@ -29,6 +30,8 @@ export function FormTextField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
+  const { t } = useTranslation();
+  const returnKeyLabel = nextName ? t('common.next') : t('common.done');
   const errorText = useFieldErrorText(fieldState.error);
   const returnKeyProps: Partial<TextFieldProps> = nextName
     ? {
@@ -44,6 +47,10 @@ export function FormTextField<Values extends FieldValues>({
       value={String(value ?? '')}
       onChangeText={onChange}
       errorText={errorText}
+      // iOS adds a toolbar to the numeric keypad, which has no return key, and labels it in English.
+      inputAccessoryViewButtonLabel={
+        fieldProps.inputMode === 'numeric' ? returnKeyLabel : undefined
+      }
       {...returnKeyProps}
       {...fieldProps}
     />

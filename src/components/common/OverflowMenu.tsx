@@ -46,7 +46,6 @@ export function OverflowMenu({ title, items }: OverflowMenuProps) {
           {items.map(({ label, icon, onPress, isDestructive }) => (
             <Touchable
               key={label}
-              role="menuitem"
               aria-label={label}
               style={styles.item}
               onPress={() => {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { RADIUS, SPACING } from '../../theme/dimensions';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/dimensions';
 import type { IconName } from '../../theme/icons';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { createThemedStyles, useColors } from '../../theme/themedStyles';
@@ -42,7 +42,7 @@ export function PickerField({
   return (
     <View style={!isLabelHidden && styles.labelSpace}>
       <Touchable
-        role="combobox"
+        accessibilityHint={errorText}
         aria-label={label}
         aria-valuetext={valueText ?? undefined}
         onPress={onPress}
@@ -60,6 +60,7 @@ export function PickerField({
           <AppText
             variant="caption"
             numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={[styles.label, { backgroundColor: colors[surfaceColor] }]}
           >
             {label}

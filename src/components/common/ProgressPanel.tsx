@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { useServiceContext } from '../../hooks/useSession';
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn';
 import { SPACING } from '../../theme/dimensions';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
@@ -16,10 +15,9 @@ interface ProgressPanelProps {
   fraction: number | null;
 }
 
-/** Fills its parent during long work. It keeps the screen on, since locking suspends the app. */
+/** Fills its parent during long work. */
 export function ProgressPanel({ illustration, title, message, fraction }: ProgressPanelProps) {
-  const { keepScreenOn } = useServiceContext();
-  useEffect(() => keepScreenOn(), [keepScreenOn]);
+  useKeepScreenOn();
 
   return (
     <View style={styles.container}>
@@ -30,6 +28,7 @@ export function ProgressPanel({ illustration, title, message, fraction }: Progre
       <View style={styles.track}>
         <ProgressBar
           aria-label={title}
+          progress={fraction ?? undefined}
           animatedValue={fraction ?? undefined}
           indeterminate={fraction === null}
           style={styles.bar}

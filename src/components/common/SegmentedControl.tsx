@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -34,13 +34,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, index > 0 && styles.separator, isSelected && styles.selected]}
           >
-            <AppText
+            <FittedText
               variant={isSelected ? 'section' : 'label'}
               color={isSelected ? 'primary' : 'text'}
               style={layoutStyles.centeredText}
             >
               {option.label}
-            </AppText>
+            </FittedText>
           </Touchable>
         );
       })}

@@ -1,13 +1,16 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper';
 
+import { registerOpenDialog } from '../../store/useDialogStore';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { createThemedStyles, useColors } from '../../theme/themedStyles';
 import { AppText } from '../common/AppText';
+
+const MAX_WIDTH = 440;
 
 interface AppDialogProps {
   title: string;
@@ -40,6 +43,14 @@ export function AppDialog({
     () => ({ ...theme, colors: { ...theme.colors, background: colors.dialog } }),
     [theme, colors],
   );
+  // On iOS, Paper applies width and maxWidth to different views, so the width must be a number.
+  const width = Math.min(useWindowDimensions().width - 2 * SPACING.lg, MAX_WIDTH);
+
+  // Runs before the portal mounts the children, so a field with autoFocus reopens the keyboard.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return registerOpenDialog();
+  }, []);
 
   return (
     <Portal>
@@ -52,7 +63,7 @@ export function AppDialog({
             overlayAccessibilityLabel={t('common.close')}
             onDismiss={onDismiss}
             style={styles.overlay}
-            contentContainerStyle={styles.dialog}
+            contentContainerStyle={[styles.dialog, { width }]}
           >
             <View role="dialog" aria-label={title} testID="dialog" style={layoutStyles.shrink}>
               <AppText role="heading" variant="header" numberOfLines={3} style={styles.title}>
@@ -82,8 +93,6 @@ export function AppDialog({
 const useStyles = createThemedStyles((colors) => ({
   overlay: { padding: SPACING.lg, alignItems: 'center' },
   dialog: {
-    width: '100%',
-    maxWidth: 440,
     maxHeight: '100%',
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.dialog,

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
 
 import type { PlainDate } from '../../domain/entities';
 import { TEXT_STYLES } from '../../theme/typography';
 import type { DatePickerProps } from '../datePicker';
+
+const MAX_WIDTH = 352;
 
 interface DatePickerDialogProps extends DatePickerProps {
   selectedDate: PlainDate;
@@ -21,13 +23,15 @@ export function DatePickerDialog({
   children,
 }: DatePickerDialogProps) {
   const { colors } = useTheme();
+  // On iOS, Paper applies width and maxWidth to different views, so the width must be a number.
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH);
 
   return (
     <Portal>
       <Dialog
         visible
         onDismiss={onCancel}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[styles.dialog, { width, backgroundColor: colors.surface }]}
       >
         <Dialog.Title style={styles.title}>{title}</Dialog.Title>
         <ScrollView bounces={false}>{children}</ScrollView>
@@ -55,9 +59,7 @@ const styles = StyleSheet.create({
   // The iOS calendar needs 320 points, which the default margins would not leave on a small phone.
   dialog: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: 352,
-    maxHeight: '95%',
+    maxHeight: '100%',
     marginHorizontal: 0,
     borderRadius: 20,
   },

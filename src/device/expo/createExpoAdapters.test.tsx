@@ -9,6 +9,9 @@ import { IosDatePicker } from './IosDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fakes/expoFileSystemMock'));
+jest.mock('expo-file-system/legacy', () =>
+  jest.requireActual('../../../test/fakes/expoFileSystemMock'),
+);
 jest.mock('expo-camera', () => jest.requireActual('../../../test/fakes/expoCameraMock'));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
 jest.mock('expo-image-manipulator', () => ({}));

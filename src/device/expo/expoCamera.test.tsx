@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { cameraMockState, resetCameraMock } from '../../../test/fakes/expoCameraMock';
 import { createMemoryFileStore } from '../../../test/fakes/memoryFileStore';
@@ -71,7 +72,7 @@ describe('preview', () => {
 
     expect(cameraMockState.propsHistory.at(-1)).toMatchObject({
       enableTorch: true,
-      zoom: 0.25,
+      zoom: Platform.OS === 'android' ? 0.4 : 0.25,
       animateShutter: false,
     });
   });

@@ -1,11 +1,12 @@
 import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import type { CameraAdapter, CameraPermission, CameraPreviewProps } from '../camera';
 
 const PHOTO_QUALITY = 0.9;
 const VIDEO_BITS_PER_SECOND = 4_000_000;
+const MIN_ANDROID_ZOOM = 0.2;
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 30;
 
@@ -21,6 +22,13 @@ function convertPermission({ granted, canAskAgain }: PermissionResponse): Camera
     return 'granted';
   }
   return canAskAgain ? 'requestable' : 'denied';
+}
+
+/** Android multiplies zoom by the maximum ratio, so on most cameras a small value stays at 1×. */
+function convertZoom(zoom: number): number {
+  return Platform.OS === 'android' && zoom > 0
+    ? MIN_ANDROID_ZOOM + zoom * (1 - MIN_ANDROID_ZOOM)
+    : zoom;
 }
 
 function isNotReadyError(error: unknown): boolean {
@@ -93,7 +101,7 @@ function Preview({ ref, mode, isTorchOn, zoom, onReady, onError }: CameraPreview
       // The app is locked to portrait, and a photo taken sideways must still be upright.
       responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
-      zoom={zoom}
+      zoom={convertZoom(zoom)}
       // Unmounting during the shutter animation leaves the Android window white.
       animateShutter={false}
       onCameraReady={handleCameraReady}

@@ -12,6 +12,9 @@ import { expoDocuments } from './expoDocuments';
 import { expoFileStore } from './expoFileStore';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fakes/expoFileSystemMock'));
+jest.mock('expo-file-system/legacy', () =>
+  jest.requireActual('../../../test/fakes/expoFileSystemMock'),
+);
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random-id' }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../fileStore';
 
@@ -32,12 +33,10 @@ export const expoFileStore: FileStore = {
         ? { byteCount: file.size, modifiedAt: new Date(file.lastModified ?? Date.now()) }
         : null;
     }),
-  listFileNames: (directoryUri) =>
-    runAsPromise(() => {
-      const directory = new Directory(directoryUri);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-    }),
+  // Directory.list is synchronous and constructs a File per entry, which blocks for seconds on the
+  // thousands of files in the media directory.
+  listFileNames: async (directoryUri) =>
+    new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : [],
   getDirectoryByteCount: (directoryUri) =>
     runAsPromise(() => {
       const directory = new Directory(directoryUri);

@@ -6,6 +6,7 @@ export default {
     clear: 'Clear',
     close: 'Close',
     delete: 'Delete',
+    next: 'Next',
     done: 'Done',
     save: 'Save',
     undo: 'Undo',

@@ -6,6 +6,7 @@ export default {
     clear: 'Leegmaken',
     close: 'Sluiten',
     delete: 'Verwijderen',
+    next: 'Volgende',
     done: 'Klaar',
     save: 'Opslaan',
     undo: 'Herstel',

@@ -119,8 +119,9 @@ describe('when the photos exceed the image budget', () => {
     for (const category of ['overview', 'nameplate', 'defect'] as const) {
       await seedEvidence(context, roomId, { category, caption: `Caption ${category}` });
     }
-    context.files.readBase64 = async () => 'A'.repeat(IMAGE_BUDGET * 0.6);
-    return (await createReportHtml(building)).replace(/base64,A+/g, '');
+    const imageBase64 = 'A'.repeat(IMAGE_BUDGET * 0.6);
+    context.files.readBase64 = async () => imageBase64;
+    return (await createReportHtml(building)).replaceAll(imageBase64, '');
   }
 
   it('keeps the defect photo', async () => {

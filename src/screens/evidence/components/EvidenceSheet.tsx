@@ -8,12 +8,14 @@ import { AppIconButton } from '../../../components/common/AppIconButton';
 import { AppText } from '../../../components/common/AppText';
 import { IconLabel } from '../../../components/common/IconLabel';
 import { SnackbarHost } from '../../../components/common/SnackbarHost';
-import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../../theme/dimensions';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { createThemedStyles } from '../../../theme/themedStyles';
 import type { EvidenceFieldsProps } from './EvidenceFields';
 import { EvidenceForm } from './EvidenceForm';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackground } from './SheetBackground';
+import { SheetHandle } from './SheetHandle';
 
 /** Fits the fields and three assets. On a taller screen the picture stays visible above it. */
 const PREFERRED_HEIGHT = 640;
@@ -69,8 +71,9 @@ export function EvidenceSheet({
       accessibilityRole={null}
       accessibilityLabel={title}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      // The default background and handle announce themselves, in English, as adjustable controls.
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onClose={onDismiss}
     >
       <View
@@ -118,8 +121,6 @@ export function EvidenceSheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { borderRadius: RADIUS.sheet, backgroundColor: colors.background },
-  handle: { width: 40, backgroundColor: colors.inputOutline },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

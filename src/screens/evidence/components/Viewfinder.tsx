@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { TemporaryCapture } from '../../../domain/evidenceDetails';
 import { useBackInterceptor } from '../../../hooks/evidence/useBackInterceptor';
 import { useShutter } from '../../../hooks/evidence/useShutter';
+import { useKeepScreenOn } from '../../../hooks/useKeepScreenOn';
 import { useServiceContext } from '../../../hooks/useSession';
 import { SPACING } from '../../../theme/dimensions';
 import { type CameraSettings, clampZoom, MAX_ZOOM, ZOOM_STEP } from './cameraSettings';
@@ -34,6 +35,7 @@ export function Viewfinder({
 }: ViewfinderProps) {
   const { t } = useTranslation();
   const { Preview } = useServiceContext().camera;
+  useKeepScreenOn();
   const [isReady, setIsReady] = useState(false);
   const { cameraRef, isCapturing, recordingStartTimeMs, startCapture, stopRecording } = useShutter(
     mode,

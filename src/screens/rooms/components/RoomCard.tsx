@@ -34,7 +34,7 @@ export function RoomCard({ name, counts, evidenceCount, onPress }: RoomCardProps
     >
       <AppText variant="secondary">{t('common.assetCount', { count: assetCount })}</AppText>
       {evidenceCount !== undefined && (
-        <View aria-label={t('common.evidenceCount', { count: evidenceCount })}>
+        <View collapsable={false} aria-label={t('common.evidenceCount', { count: evidenceCount })}>
           <IconLabel icon="camera-outline" text={String(evidenceCount)} />
         </View>
       )}

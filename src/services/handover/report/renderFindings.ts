@@ -1,5 +1,6 @@
 import { type Content, type Markup, markup } from '../../../domain/report/markup';
 import type { Findings, LocatedAsset } from '../../../domain/report/reportContent';
+import { type Steps, visitInSteps } from '../../../domain/steps';
 import { joinDetails } from '../../../i18n/formatters';
 import type { Tone } from '../../../theme/colors';
 import type { ReportPhotos } from '../loadReportPhotos';
@@ -23,12 +24,12 @@ export interface FindingGroup {
   body: Content;
 }
 
-function renderFindingTable<Item extends LocatedAsset>(
+function* renderFindingTable<Item extends LocatedAsset>(
   texts: ReportTexts,
   items: Item[],
   detailHeaders: [string, string],
   renderDetails: (item: Item) => [Content, Content],
-): Markup {
+): Steps<Markup> {
   const { t } = texts;
   const columns: TableColumn[] = [
     [t('fields.code'), 13],
@@ -37,7 +38,7 @@ function renderFindingTable<Item extends LocatedAsset>(
     [detailHeaders[0], 17],
     [detailHeaders[1], 17],
   ];
-  const rows = items.map((item) =>
+  const renderItem = (item: Item) =>
     renderRow(
       [
         item.asset.code,
@@ -46,20 +47,21 @@ function renderFindingTable<Item extends LocatedAsset>(
         ...renderDetails(item),
       ],
       item.asset.notes,
-    ),
-  );
+    );
+  const rows: Markup[] = [];
+  yield* visitInSteps(items, (item) => rows.push(renderItem(item)));
   return renderTable(columns, rows);
 }
 
-export function createFindingGroups(
+export function* createFindingGroups(
   texts: ReportTexts,
   findings: Findings,
   photos: ReportPhotos,
-): FindingGroup[] {
+): Steps<FindingGroup[]> {
   const { t } = texts;
 
-  function createAssetGroup(name: keyof Findings, tone: Tone): FindingGroup {
-    const body = renderFindingTable(
+  function* createAssetGroup(name: keyof Findings, tone: Tone): Steps<FindingGroup> {
+    const body = yield* renderFindingTable(
       texts,
       findings[name],
       [t('fields.condition'), t('fields.status')],
@@ -68,13 +70,13 @@ export function createFindingGroups(
     return { name, tone, count: findings[name].length, body };
   }
 
-  const notFoundTable = renderFindingTable(
+  const notFoundTable = yield* renderFindingTable(
     texts,
     findings.notFound,
     [t('report.brandAndModel'), t('fields.serialNumber')],
     ({ asset }) => [joinDetails([asset.brand, asset.model]), asset.serialNumber],
   );
-  const overdueTable = renderFindingTable(
+  const overdueTable = yield* renderFindingTable(
     texts,
     findings.overdue,
     [t('report.dueDate'), t('fields.status')],
@@ -86,8 +88,8 @@ export function createFindingGroups(
   const defectGrid = renderPhotoGrid(texts, photos, 'defects');
   return [
     { name: 'notFound', tone: 'error', count: findings.notFound.length, body: notFoundTable },
-    createAssetGroup('addedOnSite', 'primary'),
-    createAssetGroup('poorCondition', 'warning'),
+    yield* createAssetGroup('addedOnSite', 'primary'),
+    yield* createAssetGroup('poorCondition', 'warning'),
     { name: 'defects', tone: 'error', count: countPhotos(photos).defectCount, body: defectGrid },
     { name: 'overdue', tone: 'warning', count: findings.overdue.length, body: overdueTable },
   ];

@@ -41,8 +41,7 @@ export function* renderReport(
   const { buildings } = survey;
   const counts = countStatuses(buildings.flatMap(({ assets }) => assets));
   const findings = collectFindings(buildings, today);
-  yield 0;
-  const findingGroups = createFindingGroups(texts, findings, photos);
+  const findingGroups = yield* createFindingGroups(texts, findings, photos);
   const register = yield* renderRegister(texts, buildings);
 
   return markup`<!DOCTYPE html>
