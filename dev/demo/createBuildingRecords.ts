@@ -10,7 +10,7 @@ import { createStatusConfirmation } from '../../src/domain/status';
 import { createMediaPaths } from '../../src/domain/storagePaths';
 import type { DatabaseContext } from '../../src/services/serviceContext';
 import type { DemoAsset, DemoBuilding, DemoEvidence } from './demoTypes';
-import type { SceneOptions } from './drawScene';
+import type { DrawingOptions } from './drawPhoto';
 
 export const VIDEO_DURATION_SECONDS = 1;
 
@@ -19,7 +19,7 @@ const IMPORTED_FIELDS = ['code', 'name', 'type', 'brand', 'model', 'room', 'floo
 export interface EvidenceRecord {
   evidence: Evidence;
   assetIds: string[];
-  drawing: SceneOptions;
+  drawing: DrawingOptions;
 }
 
 function createImportRun(id: string, building: Building, assets: Asset[]): ImportRun {
@@ -80,7 +80,7 @@ export function createBuildingRecords(
   }
 
   function addEvidence(demoEvidence: DemoEvidence, room: Room): void {
-    const { scene, category, kind = 'photo', caption = null, assetCodes } = demoEvidence;
+    const { template, category, kind = 'photo', caption = null, assetCodes } = demoEvidence;
     const id = createId();
     const linkedAssets = assets.filter((asset) => assetCodes.includes(asset.code));
     const subject = linkedAssets.find((asset) => asset.code === assetCodes[0]);
@@ -97,8 +97,8 @@ export function createBuildingRecords(
       },
       assetIds: linkedAssets.map((asset) => asset.id),
       drawing: {
-        scene,
-        label: (scene === 'nameplate' ? subject?.brand : subject?.code) ?? `Level ${room.floor}`,
+        template,
+        label: (template === 'nameplate' ? subject?.brand : subject?.code) ?? `Level ${room.floor}`,
         lines: [
           `Type ${subject?.model}`,
           `S/N ${subject?.serialNumber}`,

@@ -6,7 +6,7 @@ import type {
   ProjectDetails,
   RoomDetails,
 } from '../../src/domain/entities';
-import type { SceneName } from './drawScene';
+import type { TemplateName } from './drawPhoto';
 
 export interface DemoAsset extends Partial<Asset> {
   code: string;
@@ -16,7 +16,7 @@ export interface DemoAsset extends Partial<Asset> {
 }
 
 export interface DemoEvidence {
-  scene: SceneName;
+  template: TemplateName;
   category: EvidenceCategory;
   kind?: EvidenceKind;
   caption?: string;

@@ -1,6 +1,6 @@
 import type { AssetStatus, Condition } from '../../src/domain/entities';
 import type { DemoAsset, DemoEvidence, DemoRoom } from './demoTypes';
-import type { SceneName } from './drawScene';
+import type { TemplateName } from './drawPhoto';
 
 type Product = [
   codePrefix: string,
@@ -32,7 +32,10 @@ const NOTES = [
 
 const CONDITION_WEIGHTS: Condition[] = [1, 1, 2, 2, 2, 2, 2, 3, 3, 3, 4, 5];
 
-const SCENE_BY_CODE_PREFIX: Record<string, SceneName> = { DB: 'switchboard', FE: 'extinguisher' };
+const TEMPLATE_BY_CODE_PREFIX: Record<string, TemplateName> = {
+  DB: 'switchboard',
+  FE: 'extinguisher',
+};
 
 /** checkedCount defaults to assetCount, and photoCount to 0. */
 export type RoomPlan = [
@@ -64,13 +67,13 @@ function getConfirmedStatus(percentile: number): AssetStatus {
 }
 
 function createPhoto({ code, name }: DemoAsset, index: number): DemoEvidence {
-  const scene = SCENE_BY_CODE_PREFIX[code.split('-')[0] ?? ''];
-  if (scene !== undefined) {
-    return { scene, category: 'overview', caption: `${name} by the door`, assetCodes: [code] };
+  const template = TEMPLATE_BY_CODE_PREFIX[code.split('-')[0] ?? ''];
+  if (template !== undefined) {
+    return { template, category: 'overview', caption: `${name} by the door`, assetCodes: [code] };
   }
   return index === 3
-    ? { scene: 'door', category: 'location', assetCodes: [] }
-    : { scene: 'nameplate', category: 'nameplate', assetCodes: [code] };
+    ? { template: 'door', category: 'location', assetCodes: [] }
+    : { template: 'nameplate', category: 'nameplate', assetCodes: [code] };
 }
 
 /** The same seed and plans always give the same rooms. Codes are unique across the plans. */

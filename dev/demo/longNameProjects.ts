@@ -37,7 +37,7 @@ function createRoom(roomNumber: number, assetNumbers: number[]): DemoRoom {
     assets,
     evidence: [
       {
-        scene: 'airHandler',
+        template: 'airHandler',
         category: 'overview',
         caption: padText('Caption', NOTES_LENGTH),
         assetCodes: assets.map((asset) => asset.code),

@@ -14,7 +14,7 @@ import {
   VIDEO_DURATION_SECONDS,
 } from './createBuildingRecords';
 import type { DemoProject } from './demoTypes';
-import { drawScene } from './drawScene';
+import { drawPhoto } from './drawPhoto';
 import { createLongNameProjects } from './longNameProjects';
 import { createRealisticProjects } from './realisticProjects';
 
@@ -53,12 +53,12 @@ async function writeMediaFiles(
   { evidence, drawing }: EvidenceRecord,
   { renderJpeg, renderVideo }: DemoOptions,
 ): Promise<void> {
-  const svg = drawScene(drawing, PHOTO_LONG_EDGE);
+  const svg = drawPhoto(drawing, PHOTO_LONG_EDGE);
   const media =
     evidence.kind === 'video' && renderVideo
       ? await renderVideo(svg, VIDEO_DURATION_SECONDS)
       : await renderJpeg(svg);
-  const thumbnail = await renderJpeg(drawScene(drawing, THUMBNAIL_LONG_EDGE));
+  const thumbnail = await renderJpeg(drawPhoto(drawing, THUMBNAIL_LONG_EDGE));
   await files.writeFile(files.getDocumentUri(evidence.filePath), media);
   await files.writeFile(files.getDocumentUri(evidence.thumbPath), thumbnail);
 }

@@ -63,7 +63,7 @@ function applyOverrides(
   }, mapping);
 }
 
-function printReport(plan: ResolvedPlan, today: string): void {
+function printSummary(plan: ResolvedPlan, today: string): void {
   const formatLine = (rowNumber: number, text: string) =>
     `${t('import.rowNumber', { rowNumber })}: ${text}`;
   const lines = [
@@ -106,7 +106,7 @@ async function importFile(
     new Set(),
   );
   await applyImportPlan(context, { plan, fileName: file.name });
-  printReport(plan, formatPlainDate(context.getNow()));
+  printSummary(plan, formatPlainDate(context.getNow()));
   return table.columns;
 }
 

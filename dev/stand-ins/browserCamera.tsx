@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import type { CameraAdapter, CameraPermission, CameraPreviewProps } from '../../src/device/camera';
 import type { FileStore } from '../../src/device/fileStore';
-import { drawScene } from '../demo/drawScene';
+import { drawPhoto } from '../demo/drawPhoto';
 import {
   createSvgUri,
   encodeJpeg,
@@ -13,7 +13,10 @@ import {
 
 export type CameraState = CameraPermission | 'error';
 
-const SCENE_SVG = drawScene({ scene: 'airHandler', label: 'AHU-01', lines: [], variant: 0 }, 1200);
+const PHOTO_SVG = drawPhoto(
+  { template: 'airHandler', label: 'AHU-01', lines: [], variant: 0 },
+  1200,
+);
 
 /** A camera that points at a drawing. Opening the settings grants a denied permission. */
 export function createBrowserCamera(files: FileStore, initialState: CameraState): CameraAdapter {
@@ -29,12 +32,12 @@ export function createBrowserCamera(files: FileStore, initialState: CameraState)
 
     useImperativeHandle(ref, () => ({
       takePhoto: async () =>
-        writeCacheFile(files, 'Camera', 'jpg', encodeJpeg(await renderSvgToCanvas(SCENE_SVG))),
+        writeCacheFile(files, 'Camera', 'jpg', encodeJpeg(await renderSvgToCanvas(PHOTO_SVG))),
       async recordVideo(maxDurationSeconds) {
         const controller = new AbortController();
         recordingController.current = controller;
         const timeout = setTimeout(() => controller.abort(), maxDurationSeconds * 1000);
-        const bytes = await recordCanvas(await renderSvgToCanvas(SCENE_SVG), controller.signal);
+        const bytes = await recordCanvas(await renderSvgToCanvas(PHOTO_SVG), controller.signal);
         clearTimeout(timeout);
         return writeCacheFile(files, 'Camera', 'webm', bytes);
       },
@@ -45,7 +48,7 @@ export function createBrowserCamera(files: FileStore, initialState: CameraState)
       <div style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}>
         <img
           alt=""
-          src={createSvgUri(SCENE_SVG)}
+          src={createSvgUri(PHOTO_SVG)}
           style={{
             width: '100%',
             height: '100%',

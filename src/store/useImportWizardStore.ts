@@ -6,7 +6,7 @@ import { createResettableStore } from './createResettableStore';
 
 export type ImportStep = 'file' | 'columns' | 'review' | 'summary';
 
-export type ReportSection =
+export type PlanSection =
   'conflicts' | 'skipped' | 'warnings' | 'updates' | 'newRooms' | 'additions' | 'unchanged';
 
 export interface ImportSource {
@@ -30,7 +30,7 @@ interface ImportWizardState {
   plan: ImportPlan | null;
   acceptedConflictIds: ReadonlySet<string>;
   /** The section that is shown in full; null shows the first entries of every section. */
-  focusedSection: ReportSection | null;
+  focusedSection: PlanSection | null;
 }
 
 export const useImportWizardStore = createResettableStore<ImportWizardState>(() => ({
@@ -51,7 +51,7 @@ export function showImportStep(step: ImportStep): void {
   useImportWizardStore.setState({ step, focusedSection: null });
 }
 
-export function focusReportSection(focusedSection: ReportSection | null): void {
+export function focusPlanSection(focusedSection: PlanSection | null): void {
   useImportWizardStore.setState({ focusedSection });
 }
 

@@ -38,7 +38,7 @@ it('returns one page with the total count', async () => {
   });
 });
 
-it('finds the neighbours of an asset that no longer matches the filter', async () => {
+it('finds the adjacent ids of an asset that no longer matches the filter', async () => {
   const { context, buildingId, assets } = await createTestBuilding({
     assets: [{}, { status: 'found' }, { status: 'found' }, {}],
   });

@@ -62,19 +62,19 @@ export async function listAssetIds(reader: Reader, filter: AssetFilter): Promise
   return rows.map((row) => row.id);
 }
 
-/** Returns the asset's neighbours in the filtered list, also when it no longer matches the filter. */
+/** Returns the ids before and after assetId under filter, even if assetId no longer matches it. */
 export async function getAdjacentAssetIds(
   reader: Reader,
   filter: AssetFilter,
   assetId: string,
 ): Promise<AdjacentAssetIds> {
   const { condition, parameters } = createCondition(filter);
-  const selectNeighbour = (operator: '<' | '>', direction: 'ASC' | 'DESC') => `(
+  const selectAdjacentId = (operator: '<' | '>', direction: 'ASC' | 'DESC') => `(
     SELECT id FROM assets
     WHERE ${condition} AND sortKey ${operator} (SELECT sortKey FROM assets WHERE id = ?)
     ORDER BY sortKey ${direction} LIMIT 1)`;
   const [row] = await reader.getAll<AdjacentAssetIds>(
-    `SELECT ${selectNeighbour('<', 'DESC')} AS previousId, ${selectNeighbour('>', 'ASC')} AS nextId`,
+    `SELECT ${selectAdjacentId('<', 'DESC')} AS previousId, ${selectAdjacentId('>', 'ASC')} AS nextId`,
     [...parameters, assetId, ...parameters, assetId],
   );
   return row ?? { previousId: null, nextId: null };

@@ -25,7 +25,7 @@ const BUILDING_COLUMNS = [
   'updatedAt',
 ] as const;
 
-const BUILDING_TABLE = {
+const BUILDING_MAPPING = {
   tableName: 'buildings',
   columns: [...BUILDING_COLUMNS, 'sortKey'] as const,
   createRow: (building: Building) => ({ ...building, sortKey: createSortKey(building.name) }),
@@ -71,11 +71,11 @@ export function listBuildingSummaries(
 }
 
 export function insertBuildings(transaction: Transaction, buildings: Building[]): Promise<void> {
-  return insertRows(transaction, BUILDING_TABLE, buildings);
+  return insertRows(transaction, BUILDING_MAPPING, buildings);
 }
 
 export function updateBuilding(transaction: Transaction, building: Building): Promise<void> {
-  return updateRows(transaction, BUILDING_TABLE, [building]);
+  return updateRows(transaction, BUILDING_MAPPING, [building]);
 }
 
 /** Deletes the building with its contents, and returns the media files to delete after commit. */

@@ -2,7 +2,7 @@ import type { EvidenceDraft } from '../../domain/entities';
 import { insertRows } from '../bulkWrite';
 import type { Reader, Transaction } from '../database';
 
-const DRAFT_TABLE = {
+const DRAFT_MAPPING = {
   tableName: 'evidenceDrafts',
   columns: [
     'id',
@@ -18,7 +18,7 @@ const DRAFT_TABLE = {
 };
 
 export function insertDraft(transaction: Transaction, draft: EvidenceDraft): Promise<void> {
-  return insertRows(transaction, DRAFT_TABLE, [draft]);
+  return insertRows(transaction, DRAFT_MAPPING, [draft]);
 }
 
 export async function findDraft(reader: Reader, draftId: string): Promise<EvidenceDraft | null> {

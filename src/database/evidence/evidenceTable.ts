@@ -14,25 +14,25 @@ export const EVIDENCE_COLUMNS = [
   'capturedAt',
 ] as const;
 
-const EVIDENCE_TABLE = {
+const EVIDENCE_MAPPING = {
   tableName: 'evidence',
   columns: EVIDENCE_COLUMNS,
   createRow: (evidence: Evidence) => evidence,
 };
 
-const EVIDENCE_LINK_TABLE = {
+const EVIDENCE_LINK_MAPPING = {
   tableName: 'evidenceLinks',
   columns: ['evidenceId', 'assetId'] as const,
   createRow: (link: EvidenceLink) => link,
 };
 
 export function insertEvidence(transaction: Transaction, evidenceList: Evidence[]): Promise<void> {
-  return insertRows(transaction, EVIDENCE_TABLE, evidenceList);
+  return insertRows(transaction, EVIDENCE_MAPPING, evidenceList);
 }
 
 export function insertEvidenceLinks(
   transaction: Transaction,
   links: EvidenceLink[],
 ): Promise<void> {
-  return insertRows(transaction, EVIDENCE_LINK_TABLE, links);
+  return insertRows(transaction, EVIDENCE_LINK_MAPPING, links);
 }

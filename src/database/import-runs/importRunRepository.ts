@@ -7,7 +7,7 @@ type ImportRunRow = Omit<ImportRun, 'headers' | 'mappedFields'> & {
   mappedFields: string;
 };
 
-const IMPORT_RUN_TABLE = {
+const IMPORT_RUN_MAPPING = {
   tableName: 'importRuns',
   columns: [
     'id',
@@ -58,5 +58,5 @@ export async function findImportRunByHeaders(
 }
 
 export function insertImportRuns(transaction: Transaction, runs: ImportRun[]): Promise<void> {
-  return insertRows(transaction, IMPORT_RUN_TABLE, runs);
+  return insertRows(transaction, IMPORT_RUN_MAPPING, runs);
 }

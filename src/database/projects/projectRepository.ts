@@ -9,7 +9,7 @@ export interface ProjectSummary extends Project, StatusCounts {
   buildingCount: number;
 }
 
-const PROJECT_TABLE = {
+const PROJECT_MAPPING = {
   tableName: 'projects',
   columns: ['id', 'name', 'client', 'reference', 'notes', 'createdAt', 'updatedAt'] as const,
   createRow: (project: Project) => project,
@@ -33,11 +33,11 @@ export function listProjectSummaries(reader: Reader): Promise<ProjectSummary[]> 
 }
 
 export function insertProjects(transaction: Transaction, projects: Project[]): Promise<void> {
-  return insertRows(transaction, PROJECT_TABLE, projects);
+  return insertRows(transaction, PROJECT_MAPPING, projects);
 }
 
 export function updateProject(transaction: Transaction, project: Project): Promise<void> {
-  return updateRows(transaction, PROJECT_TABLE, [project]);
+  return updateRows(transaction, PROJECT_MAPPING, [project]);
 }
 
 /** Sets the last changed date of the project that contains the building. */

@@ -7,7 +7,7 @@ import { JSON_LIST } from '../sqlFragments';
 
 export const ROOM_COLUMNS = ['id', 'buildingId', 'name', 'floor', 'sortOrder'] as const;
 
-const ROOM_TABLE = {
+const ROOM_MAPPING = {
   tableName: 'rooms',
   columns: [...ROOM_COLUMNS, 'matchKey', 'sortKey'] as const,
   createRow: (room: Room) => ({
@@ -51,11 +51,11 @@ export async function getNextRoomSortOrder(reader: Reader, buildingId: string): 
 }
 
 export function insertRooms(transaction: Transaction, rooms: Room[]): Promise<void> {
-  return insertRows(transaction, ROOM_TABLE, rooms);
+  return insertRows(transaction, ROOM_MAPPING, rooms);
 }
 
 export function updateRoom(transaction: Transaction, room: Room): Promise<void> {
-  return updateRows(transaction, ROOM_TABLE, [room]);
+  return updateRows(transaction, ROOM_MAPPING, [room]);
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Asset, ImportRun } from '../entities';
 import { addImportedSuffix } from './assetFields';
 import { REJECTABLE_FIELDS } from './cellParsers';
+import type { ParsedRow } from './createRowParser';
 import type { FieldChange, PlannedMatch, ValueField } from './importPlan';
-import type { AssetRow } from './parseAssetRow';
 import type { RoomResolver } from './roomResolver';
 
 /** Returns the name under which `manualFields` would hold the field of change. */
@@ -27,7 +27,7 @@ export function findRejectedValueHeaders(
   );
 }
 
-function listValueChanges(asset: Asset, { values }: AssetRow): FieldChange[] {
+function listValueChanges(asset: Asset, { values }: ParsedRow): FieldChange[] {
   const changes: FieldChange[] = [];
   for (const field of Object.keys(values) as ValueField[]) {
     const newValue = values[field] ?? null;
@@ -39,7 +39,7 @@ function listValueChanges(asset: Asset, { values }: AssetRow): FieldChange[] {
   return changes;
 }
 
-function listRoomChanges(asset: Asset, row: AssetRow, rooms: RoomResolver): FieldChange[] {
+function listRoomChanges(asset: Asset, row: ParsedRow, rooms: RoomResolver): FieldChange[] {
   const oldValue = rooms.getStoredRoom(asset.roomId);
   const newValue = row.room && rooms.resolveRoom(row.room, oldValue);
   return newValue === null || newValue === oldValue ? [] : [{ field: 'room', oldValue, newValue }];
@@ -47,7 +47,7 @@ function listRoomChanges(asset: Asset, row: AssetRow, rooms: RoomResolver): Fiel
 
 function listExtraChanges(
   asset: Asset,
-  row: AssetRow,
+  row: ParsedRow,
   rejectedHeaders: RejectedValueHeaders,
 ): FieldChange[] {
   function isSuperseded(header: string): boolean {
@@ -73,7 +73,7 @@ function listExtraChanges(
 /** Lists what row would change in asset. A blank cell changes nothing. */
 export function compareAsset(
   asset: Asset,
-  row: AssetRow,
+  row: ParsedRow,
   rooms: RoomResolver,
   rejectedHeaders: RejectedValueHeaders,
 ): PlannedMatch {

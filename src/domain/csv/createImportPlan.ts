@@ -4,11 +4,11 @@ import { createMatchKey } from '../textKeys';
 import type { ParsingRules } from './cellParsers';
 import { type ColumnMapping, getMappedField } from './columnMapping';
 import { compareAsset, findRejectedValueHeaders } from './compareAsset';
+import { createRowParser, type ParsedRow } from './createRowParser';
 import { findHeaderMatch } from './headerKeys';
 import type { BuildingSnapshot, ImportPlan } from './importPlan';
 import { type ImportOptions, selectBuildingRows, selectDateOrder } from './importQuestions';
 import { findOwnExportColumns } from './ownExport';
-import { type AssetRow, createAssetRowParser } from './parseAssetRow';
 import type { CsvTable } from './readTable';
 import { createRoomResolver } from './roomResolver';
 
@@ -51,20 +51,15 @@ export function* createImportPlan(
   const indexAsset = (asset: Asset) => assetsByCodeKey.set(createMatchKey(asset.code), asset);
   yield* scaleSteps(visitInSteps(snapshot.assets, indexAsset), 0, 0.05);
 
-  const parseAssetRow = createAssetRowParser(
-    table,
-    mapping,
-    selectDateOrder(table, options),
-    rules,
-  );
+  const parseRow = createRowParser(table, mapping, selectDateOrder(table, options), rules);
   const rooms = createRoomResolver(snapshot.rooms);
   // In Walkdown's own export, a blank floor means that the room has none.
   const infersFloors = findOwnExportColumns(table.columns) === null;
   const rowNumbersByCodeKey = new Map<string, number>();
-  const acceptedRows: { row: AssetRow; asset: Asset | undefined }[] = [];
+  const acceptedRows: { row: ParsedRow; asset: Asset | undefined }[] = [];
 
   const selectRows = visitInSteps(rows, (csvRow) => {
-    const row = parseAssetRow(csvRow);
+    const row = parseRow(csvRow);
     if ('reason' in row) {
       plan.skippedRows.push(row);
       return;

@@ -30,10 +30,10 @@ export function useAssetIdReader(filter: AssetFilter): () => Promise<string[]> {
   return () => database.read((reader) => listAssetIds(reader, filter));
 }
 
-/** The neighbours come from filter, or without one from the asset's building. */
-export function useAssetWithNeighbours(assetId: string, filter?: AssetFilter) {
+/** The adjacent ids come from filter, or without one from the asset's building. */
+export function useAssetWithAdjacentIds(assetId: string, filter?: AssetFilter) {
   return useDatabaseQuery(
-    ['assetWithNeighbours', assetId, filter],
+    ['assetWithAdjacentIds', assetId, filter],
     async (reader) => {
       const asset = await getAsset(reader, assetId);
       const listFilter = filter ?? { buildingId: asset.buildingId };

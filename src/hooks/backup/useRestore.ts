@@ -13,7 +13,7 @@ import { useCancellableTask } from '../export/useCancellableTask';
 import { useTaskErrorSnackbar } from '../export/useTaskErrorSnackbar';
 import { useServiceContext } from '../useSession';
 
-export type Refusal = ArchiveError | InsufficientSpaceError;
+export type RestoreRefusal = ArchiveError | InsufficientSpaceError;
 
 export interface RestoreReview {
   step: 'review';
@@ -25,7 +25,7 @@ export interface RestoreReview {
 type RestoreState =
   | { step: 'start' }
   | RestoreReview
-  | { step: 'refused'; refusal: Refusal }
+  | { step: 'refused'; refusal: RestoreRefusal }
   | { step: 'done'; projectCount: number };
 
 /** A failure needs no message: the next launch empties the picker's directory. */

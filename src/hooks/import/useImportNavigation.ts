@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import {
-  focusReportSection,
+  focusPlanSection,
   resetImportWizard,
   showImportStep,
   useImportWizardStore,
@@ -15,7 +15,7 @@ export function goToPreviousStep(): void {
     return;
   }
   if (focusedSection !== null) {
-    focusReportSection(null);
+    focusPlanSection(null);
   } else if (step === 'review') {
     showImportStep('columns');
   } else if (step === 'columns') {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../components/common/QueryScreen';
-import { useAssetWithNeighbours } from '../../hooks/assets/useAssets';
+import { useAssetWithAdjacentIds } from '../../hooks/assets/useAssets';
 import type { ScreenProps } from '../../navigation/routes';
 import { AssetEditor } from './components/AssetEditor';
 
 export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
-  const query = useAssetWithNeighbours(route.params.assetId, route.params.filter);
+  const query = useAssetWithAdjacentIds(route.params.assetId, route.params.filter);
 
   return (
     <QueryScreen title={t('assets.detailTitle')} query={query}>

@@ -16,7 +16,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
 import { AssetFilterBar } from './components/AssetFilterBar';
-import { AssetRow } from './components/AssetRow';
+import { AssetListRow } from './components/AssetListRow';
 
 const NO_CRITERIA = {
   searchText: undefined,
@@ -47,7 +47,7 @@ export function AssetsScreen({ navigation, route }: ScreenProps<'Assets'>) {
   const { selectedIds, openAsset, toggleAsset } = list;
   const renderRow = useCallback(
     ({ item: asset }: { item: AssetListItem }) => (
-      <AssetRow
+      <AssetListRow
         asset={asset}
         isSelected={selectedIds?.has(asset.id)}
         onOpen={openAsset}

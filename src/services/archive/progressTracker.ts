@@ -42,8 +42,12 @@ export function createProgressTracker(
   };
 }
 
-/** Returns the options of a step that covers the range from start to end of the task's progress. */
-export function createStepOptions(options: TaskOptions, start: number, end: number): TaskOptions {
+/** Returns the options of a subtask that covers the range from start to end of the task's progress. */
+export function createSubtaskOptions(
+  options: TaskOptions,
+  start: number,
+  end: number,
+): TaskOptions {
   return {
     signal: options.signal,
     onProgress: (fraction) => options.onProgress?.(start + fraction * (end - start)),

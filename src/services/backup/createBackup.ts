@@ -23,7 +23,7 @@ import {
 } from '../archive/createExportArchive';
 import {
   createProgressTracker,
-  createStepOptions,
+  createSubtaskOptions,
   type ProgressTracker,
   type TaskOptions,
 } from '../archive/progressTracker';
@@ -98,8 +98,8 @@ export async function createBackup(
   let missingFileCount = 0;
 
   async function collectSources(staging: StagingDirectory) {
-    const stepOptions = createStepOptions(options, 0, ROW_PROGRESS_SHARE);
-    const tracker = createProgressTracker(stepOptions, buildings.length);
+    const rowOptions = createSubtaskOptions(options, 0, ROW_PROGRESS_SHARE);
+    const tracker = createProgressTracker(rowOptions, buildings.length);
     const sourceLists = [[await staging.addText(MANIFEST_PATH, JSON.stringify(manifest))]];
     for (const building of buildings) {
       const staged = await stageBuilding(context, building, staging, tracker);
@@ -110,7 +110,7 @@ export async function createBackup(
     return sourceLists.flat();
   }
 
-  const writeOptions = createStepOptions(options, ROW_PROGRESS_SHARE, 1);
+  const writeOptions = createSubtaskOptions(options, ROW_PROGRESS_SHARE, 1);
   const archive = await createExportArchive(context, name, collectSources, writeOptions);
   return { ...archive, missingFileCount };
 }

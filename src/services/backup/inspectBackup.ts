@@ -22,7 +22,7 @@ import { getSource } from '../archive/createExportArchive';
 import { readFromFile } from '../archive/fileStreams';
 import {
   createProgressTracker,
-  createStepOptions,
+  createSubtaskOptions,
   type TaskOptions,
 } from '../archive/progressTracker';
 import { hasFirstEntry, readZipEntries, readZipEntry } from '../archive/readZipArchive';
@@ -72,8 +72,12 @@ async function readBackup(archive: FileReadHandle, archiveByteCount: number, opt
   const buildingCount = manifest.buildingIds.length;
   for (const [index, buildingId] of manifest.buildingIds.entries()) {
     const entry = getEntry(entries, createBuildingEntryPath(buildingId));
-    const step = createStepOptions(options, index / buildingCount, (index + 1) / buildingCount);
-    buildings.push(await readBuilding(archive, entry, step));
+    const buildingOptions = createSubtaskOptions(
+      options,
+      index / buildingCount,
+      (index + 1) / buildingCount,
+    );
+    buildings.push(await readBuilding(archive, entry, buildingOptions));
   }
   assertArchiveIntegrity(manifest, buildings, [...entries.keys()]);
 

@@ -15,7 +15,7 @@ import { assertFreeSpace } from '../archive/assertFreeSpace';
 import { readFromFile, writeToFile } from '../archive/fileStreams';
 import {
   createProgressTracker,
-  createStepOptions,
+  createSubtaskOptions,
   type TaskOptions,
 } from '../archive/progressTracker';
 import { streamZipEntry } from '../archive/readZipArchive';
@@ -108,9 +108,9 @@ export async function restoreBackup(
   const transfers = listMediaTransfers(projects);
 
   try {
-    const mediaOptions = createStepOptions(options, 0, MEDIA_PROGRESS_SHARE);
+    const mediaOptions = createSubtaskOptions(options, 0, MEDIA_PROGRESS_SHARE);
     await extractMedia(files, backup, transfers, mediaOptions);
-    const rowOptions = createStepOptions(options, MEDIA_PROGRESS_SHARE, 1);
+    const rowOptions = createSubtaskOptions(options, MEDIA_PROGRESS_SHARE, 1);
     await database.write((transaction) => insertRestoredRows(transaction, projects, rowOptions));
   } catch (error) {
     const targets = transfers.map(({ target }) => target);

@@ -17,7 +17,7 @@ import {
 } from '../archive/createExportArchive';
 import {
   createProgressTracker,
-  createStepOptions,
+  createSubtaskOptions,
   type TaskOptions,
 } from '../archive/progressTracker';
 import type { ArchiveSource } from '../archive/writeZipArchive';
@@ -73,7 +73,7 @@ export async function createHandoverPackage(
 
   async function collectSources(staging: StagingDirectory) {
     const targetUri = staging.createUri();
-    const reportOptions = createStepOptions(options, 0, REPORT_PROGRESS_SHARE);
+    const reportOptions = createSubtaskOptions(options, 0, REPORT_PROGRESS_SHARE);
     await printReport(context, { survey, language, targetUri }, reportOptions);
     return [
       await getSource(files, REPORT_PATH, targetUri),
@@ -84,7 +84,7 @@ export async function createHandoverPackage(
   }
 
   const name = `${createHandoverBaseName('handover', survey, getNow())}.zip`;
-  const writeOptions = createStepOptions(options, REPORT_PROGRESS_SHARE, 1);
+  const writeOptions = createSubtaskOptions(options, REPORT_PROGRESS_SHARE, 1);
   const archive = await createExportArchive(context, name, collectSources, writeOptions);
   return { ...archive, missingFileCount: missingIds.size };
 }

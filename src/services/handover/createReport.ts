@@ -7,7 +7,11 @@ import { formatPlainDate } from '../../domain/plainDate';
 import { listLocatedEvidence } from '../../domain/report/reportContent';
 import type { Language } from '../../domain/settings';
 import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
-import { assertNotAborted, createStepOptions, type TaskOptions } from '../archive/progressTracker';
+import {
+  assertNotAborted,
+  createSubtaskOptions,
+  type TaskOptions,
+} from '../archive/progressTracker';
 import { runSteps } from '../runSteps';
 import type { ServiceContext, StorageContext } from '../serviceContext';
 import { loadReportPhotos } from './loadReportPhotos';
@@ -42,7 +46,7 @@ export async function printReport(
   options: TaskOptions,
 ): Promise<number> {
   const { files, documents, getNow } = context;
-  const photoOptions = createStepOptions(options, 0, PHOTO_PROGRESS_SHARE);
+  const photoOptions = createSubtaskOptions(options, 0, PHOTO_PROGRESS_SHARE);
   const photos = await loadReportPhotos(
     context,
     listLocatedEvidence(survey.buildings),

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ArchiveError } from '../../../domain/archive/archiveErrors';
-import type { Refusal } from '../../../hooks/backup/useRestore';
+import type { RestoreRefusal } from '../../../hooks/backup/useRestore';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-export function RefusalMessage({ refusal }: { refusal: Refusal }) {
+export function RefusalMessage({ refusal }: { refusal: RestoreRefusal }) {
   const { t } = useTranslation();
   const { formatByteCount } = useFormatters();
   const { title, message } =

@@ -17,7 +17,7 @@ interface MediaPagerProps extends ZoomProps {
   onIndexChange: (index: number) => void;
 }
 
-/** Mounts the current item and its neighbours. Only the current video plays. */
+/** Mounts the current and the adjacent items. Only the current video plays. */
 export function MediaPager({
   mediaList,
   currentIndex,

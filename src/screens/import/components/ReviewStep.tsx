@@ -10,8 +10,8 @@ import { summarizeImport } from '../../../domain/csv/importSummary';
 import { IMPORT_MODES } from '../../../domain/entities';
 import { useImportPlan } from '../../../hooks/import/useImportPlan';
 import { useResolvedPlan } from '../../../hooks/import/useResolvedPlan';
-import { focusReportSection, useImportWizardStore } from '../../../store/useImportWizardStore';
-import { ReportList } from './ReportList';
+import { focusPlanSection, useImportWizardStore } from '../../../store/useImportWizardStore';
+import { PlanList } from './PlanList';
 import { StepFooter } from './StepFooter';
 import { StepIndicator } from './StepIndicator';
 import type { StepProps } from './stepProps';
@@ -54,7 +54,7 @@ export function ReviewStep({ buildingId, header, plan, fileName }: ReviewStepPro
           count: summary[countName],
           tone,
           isSelected: section === focusedSection,
-          onPress: () => focusReportSection(section === focusedSection ? null : section),
+          onPress: () => focusPlanSection(section === focusedSection ? null : section),
         }))}
       />
       {plan.hasIgnoredStatuses && (
@@ -85,7 +85,7 @@ export function ReviewStep({ buildingId, header, plan, fileName }: ReviewStepPro
       }
     >
       <StepIndicator step="review" />
-      <ReportList
+      <PlanList
         plan={resolvedPlan}
         sections={SECTIONS}
         header={listHeader}

@@ -10,7 +10,7 @@ import { useImportWizardStore } from '../../../store/useImportWizardStore';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { ImportHistory } from './ImportHistory';
 import { Introduction } from './Introduction';
-import { ReportList } from './ReportList';
+import { PlanList } from './PlanList';
 import type { StepProps } from './stepProps';
 
 const SECTIONS = ['skipped', 'warnings'] as const;
@@ -46,7 +46,7 @@ export function SummaryStep({ buildingId, header, plan, onDone, onViewAssets }: 
         </>
       }
     >
-      <ReportList
+      <PlanList
         plan={resolvedPlan}
         sections={SECTIONS}
         header={

@@ -2,8 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type AssetRowProps, getRowPressProps } from '../../../components/assets/assetRowProps';
 import { AssetTitle } from '../../../components/assets/AssetTitle';
+import {
+  getRowPressProps,
+  type SelectableRowProps,
+} from '../../../components/assets/selectableRowProps';
 import { AppIcon } from '../../../components/common/AppIcon';
 import { Card } from '../../../components/common/Card';
 import { CheckboxIcon } from '../../../components/common/CheckboxIcon';
@@ -21,7 +24,7 @@ const BUTTON_GAP = 6;
 /** In dp at font scale 1. On a narrower screen the buttons go below the title. */
 const MIN_SINGLE_LINE_WIDTH = 320;
 
-interface ChecklistRowProps extends AssetRowProps {
+interface ChecklistRowProps extends SelectableRowProps {
   onConfirm: (asset: AssetListItem, status: ConfirmedStatus) => Promise<unknown>;
 }
 

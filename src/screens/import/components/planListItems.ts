@@ -8,11 +8,11 @@ import type {
 } from '../../../domain/csv/importPlan';
 import type { ResolvedPlan } from '../../../domain/csv/resolveConflicts';
 import type { Asset } from '../../../domain/entities';
-import type { ReportSection } from '../../../store/useImportWizardStore';
+import type { PlanSection } from '../../../store/useImportWizardStore';
 
 const OVERVIEW_ENTRY_COUNT = 5;
 
-export type ReportEntry =
+export type PlanEntry =
   | { kind: 'conflicts'; asset: Asset; conflict: Conflict }
   | { kind: 'skipped'; row: SkippedRow }
   | { kind: 'warnings'; warning: ImportWarning }
@@ -21,17 +21,17 @@ export type ReportEntry =
   | { kind: 'newRooms'; room: PlannedRoom }
   | { kind: 'additions'; addition: PlannedAddition };
 
-export interface ReportHeading {
+export interface PlanHeading {
   kind: 'heading';
-  section: ReportSection;
+  section: PlanSection;
   entryCount: number;
   isTruncated: boolean;
 }
 
-export type ReportItem =
-  ReportHeading | { kind: 'entry'; entry: ReportEntry; isFirst: boolean; isLast: boolean };
+export type PlanListItem =
+  PlanHeading | { kind: 'entry'; entry: PlanEntry; isFirst: boolean; isLast: boolean };
 
-function listEntries(plan: ResolvedPlan, kind: ReportSection): ReportEntry[] {
+function listEntries(plan: ResolvedPlan, kind: PlanSection): PlanEntry[] {
   switch (kind) {
     case 'conflicts':
       return plan.matches.flatMap(({ asset, conflicts }) =>
@@ -52,18 +52,18 @@ function listEntries(plan: ResolvedPlan, kind: ReportSection): ReportEntry[] {
 }
 
 function createSectionItems(
-  section: ReportSection,
-  entries: ReportEntry[],
+  section: PlanSection,
+  entries: PlanEntry[],
   maxCount: number,
-): ReportItem[] {
+): PlanListItem[] {
   const shownEntries = entries.slice(0, maxCount);
-  const heading: ReportItem = {
+  const heading: PlanListItem = {
     kind: 'heading',
     section,
     entryCount: entries.length,
     isTruncated: entries.length > maxCount,
   };
-  const entryItems = shownEntries.map((entry, index): ReportItem => ({
+  const entryItems = shownEntries.map((entry, index): PlanListItem => ({
     kind: 'entry',
     entry,
     isFirst: index === 0,
@@ -73,11 +73,11 @@ function createSectionItems(
 }
 
 /** Lists all of focusedSection, or else the first entries of each section that has any. */
-export function createReportItems(
+export function createPlanListItems(
   plan: ResolvedPlan,
-  sections: readonly ReportSection[],
-  focusedSection: ReportSection | null,
-): ReportItem[] {
+  sections: readonly PlanSection[],
+  focusedSection: PlanSection | null,
+): PlanListItem[] {
   if (focusedSection !== null) {
     return createSectionItems(focusedSection, listEntries(plan, focusedSection), Infinity);
   }

@@ -5,18 +5,18 @@ import { AppButton } from '../../../components/common/AppButton';
 import { AppText } from '../../../components/common/AppText';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { ImportPlan } from '../../../domain/csv/importPlan';
-import { focusReportSection } from '../../../store/useImportWizardStore';
+import { focusPlanSection } from '../../../store/useImportWizardStore';
 import { SPACING } from '../../../theme/dimensions';
 import { ConflictHint } from './ConflictHint';
-import type { ReportHeading } from './reportItems';
+import type { PlanHeading } from './planListItems';
 
-interface ReportSectionHeaderProps {
-  heading: ReportHeading;
+interface PlanSectionHeaderProps {
+  heading: PlanHeading;
   plan: ImportPlan;
   isFocused: boolean;
 }
 
-export function ReportSectionHeader({ heading, plan, isFocused }: ReportSectionHeaderProps) {
+export function PlanSectionHeader({ heading, plan, isFocused }: PlanSectionHeaderProps) {
   const { t } = useTranslation();
   const { section, entryCount, isTruncated } = heading;
   const action = (isFocused || isTruncated) && (
@@ -27,7 +27,7 @@ export function ReportSectionHeader({ heading, plan, isFocused }: ReportSectionH
           ? t('import.review.showOverview')
           : t('import.review.showAll', { total: entryCount })
       }
-      onPress={() => focusReportSection(isFocused ? null : section)}
+      onPress={() => focusPlanSection(isFocused ? null : section)}
     />
   );
 

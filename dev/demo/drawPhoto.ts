@@ -1,7 +1,7 @@
 // Drawings of technical equipment that stand in for photos, on a canvas of 600 by 800 units.
 
-export interface SceneOptions {
-  scene: SceneName;
+export interface DrawingOptions {
+  template: TemplateName;
   /** Printed on the equipment. */
   label: string;
   /** Printed on a nameplate. */
@@ -49,7 +49,7 @@ function repeatShape(count: number, drawShape: (index: number) => string) {
   return Array.from({ length: count }, (_value, index) => drawShape(index)).join('');
 }
 
-function drawPump({ label }: SceneOptions) {
+function drawPump({ label }: DrawingOptions) {
   return [
     drawPipe('M-40 470H190V-40', '#b5432f'),
     drawPipe('M640 190H330V-40', '#3c6ea5'),
@@ -63,8 +63,8 @@ function drawPump({ label }: SceneOptions) {
   ];
 }
 
-const SCENES = {
-  airHandler: ({ label }: SceneOptions) => [
+const TEMPLATES = {
+  airHandler: ({ label }: DrawingOptions) => [
     drawRect(330, -40, 150, 320, '#9aa7b2'),
     repeatShape(3, (index) => drawRect(322, 30 + index * 90, 166, 10, '#7f8c97')),
     drawRect(40, 270, 540, 380, '#bcc6ce', 8),
@@ -81,7 +81,7 @@ const SCENES = {
     drawRect(372, 440, 12, 64, '#2b343c', 6),
     drawTag(170, 300, label),
   ],
-  nameplate: ({ label, lines }: SceneOptions) => [
+  nameplate: ({ label, lines }: DrawingOptions) => [
     drawRect(-40, -40, 680, 880, '#8794a0'),
     drawRect(70, 220, 460, 360, '#dfe3e6', 16),
     repeatShape(4, (index) =>
@@ -93,13 +93,13 @@ const SCENES = {
     drawLine('M115 535H485', '#78848e', 3),
   ],
   pump: drawPump,
-  leak: (options: SceneOptions) => [
+  leak: (options: DrawingOptions) => [
     ...drawPump(options),
     '<ellipse cx="220" cy="705" rx="170" ry="34" fill="#7fa3b8" opacity=".7"/>',
     drawLine('M160 540q-14 60 4 122M196 560q10 50 -2 104', '#8a4b1f', 14),
     drawCircle(172, 540, 30, '#8a4b1fcc'),
   ],
-  boiler: ({ label }: SceneOptions) => [
+  boiler: ({ label }: DrawingOptions) => [
     drawPipe('M300 -40V180', '#c4ccd1'),
     drawPipe('M220 540V620H-40', '#b5432f'),
     drawPipe('M380 540V620H640', '#3c6ea5'),
@@ -111,7 +111,7 @@ const SCENES = {
     drawCircle(400, 490, 22, '#c4ccd1'),
     drawTag(170, 200, label),
   ],
-  switchboard: ({ label }: SceneOptions) => [
+  switchboard: ({ label }: DrawingOptions) => [
     repeatShape(5, (index) => drawRect(190 + index * 48, -40, 16, 200, '#2b343c')),
     drawRect(120, 140, 360, 510, '#dcddd6', 8),
     drawRect(150, 230, 300, 190, '#39434c', 4),
@@ -124,7 +124,7 @@ const SCENES = {
     drawLine('M308 505l-18 34h22l-16 34', '#222222', 7),
     drawTag(150, 165, label),
   ],
-  extinguisher: ({ label }: SceneOptions) => [
+  extinguisher: ({ label }: DrawingOptions) => [
     drawRect(240, 110, 120, 110, '#c0392b', 6),
     drawLine('M300 132v66m-26 -26l26 26l26 -26', '#ffffff', 10),
     drawRect(280, 280, 40, 70, '#2b343c'),
@@ -133,7 +133,7 @@ const SCENES = {
     drawRect(240, 370, 16, 230, '#ffffff33', 8),
     drawTag(236, 450, label),
   ],
-  door: ({ label }: SceneOptions) => [
+  door: ({ label }: DrawingOptions) => [
     drawRect(130, 110, 340, 550, '#2b343c'),
     drawRect(146, 126, 308, 534, '#3f6384'),
     drawRect(400, 400, 44, 12, '#d5dade', 6),
@@ -142,11 +142,11 @@ const SCENES = {
   ],
 };
 
-export type SceneName = keyof typeof SCENES;
+export type TemplateName = keyof typeof TEMPLATES;
 
 /** Returns a portrait SVG drawing that is longEdge pixels high. */
-export function drawScene(options: SceneOptions, longEdge: number): string {
-  const { scene, variant } = options;
+export function drawPhoto(options: DrawingOptions, longEdge: number): string {
+  const { template, variant } = options;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${longEdge * 0.75}" height="${longEdge}"
       viewBox="0 0 600 800" font-family="sans-serif" font-weight="bold">
     <radialGradient id="vignette" r=".75">
@@ -155,7 +155,7 @@ export function drawScene(options: SceneOptions, longEdge: number): string {
     <g transform="rotate(${((variant + 2) % 5) - 2} 300 400)">
       ${drawRect(-40, -40, 680, 880, WALL_COLORS[variant % WALL_COLORS.length] ?? 'gray')}
       ${drawRect(-40, 650, 680, 190, '#343c44')}
-      ${SCENES[scene](options).join('')}
+      ${TEMPLATES[template](options).join('')}
     </g>
     ${drawRect(0, 0, 600, 800, 'url(#vignette)')}
   </svg>`;

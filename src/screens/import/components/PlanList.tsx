@@ -3,38 +3,38 @@ import { View } from 'react-native';
 
 import { AppList } from '../../../components/common/AppList';
 import type { ResolvedPlan } from '../../../domain/csv/resolveConflicts';
-import { type ReportSection, useImportWizardStore } from '../../../store/useImportWizardStore';
+import { type PlanSection, useImportWizardStore } from '../../../store/useImportWizardStore';
 import { RADIUS, SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { createThemedStyles } from '../../../theme/themedStyles';
-import { ReportEntryContent } from './ReportEntryContent';
-import { createReportItems, type ReportItem } from './reportItems';
-import { ReportSectionHeader } from './ReportSectionHeader';
+import { PlanEntryContent } from './PlanEntryContent';
+import { createPlanListItems, type PlanListItem } from './planListItems';
+import { PlanSectionHeader } from './PlanSectionHeader';
 
-interface ReportListProps {
+interface PlanListProps {
   plan: ResolvedPlan;
-  sections: readonly ReportSection[];
+  sections: readonly PlanSection[];
   header: ReactNode;
   footer: ReactNode;
 }
 
 /** The entries of a plan. Each draws its own part of the section's card, so that rows can be recycled. */
-export function ReportList({ plan, sections, header, footer }: ReportListProps) {
+export function PlanList({ plan, sections, header, footer }: PlanListProps) {
   const styles = useStyles();
   const focusedSection = useImportWizardStore((state) => state.focusedSection);
   const items = useMemo(
-    () => createReportItems(plan, sections, focusedSection),
+    () => createPlanListItems(plan, sections, focusedSection),
     [plan, sections, focusedSection],
   );
 
-  function renderItem({ item }: { item: ReportItem }) {
+  function renderItem({ item }: { item: PlanListItem }) {
     if (item.kind === 'heading') {
-      return <ReportSectionHeader heading={item} plan={plan} isFocused={focusedSection !== null} />;
+      return <PlanSectionHeader heading={item} plan={plan} isFocused={focusedSection !== null} />;
     }
     return (
       <View style={[styles.entry, item.isFirst && styles.first, item.isLast && styles.last]}>
         <View style={[styles.content, !item.isFirst && styles.separator]}>
-          <ReportEntryContent entry={item.entry} />
+          <PlanEntryContent entry={item.entry} />
         </View>
       </View>
     );

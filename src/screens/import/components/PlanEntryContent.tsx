@@ -11,9 +11,9 @@ import { SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { ChangeLine } from './ChangeLine';
 import { ConflictRow } from './ConflictRow';
-import type { ReportEntry } from './reportItems';
+import type { PlanEntry } from './planListItems';
 
-export function ReportEntryContent({ entry }: { entry: ReportEntry }) {
+export function PlanEntryContent({ entry }: { entry: PlanEntry }) {
   const { t } = useTranslation();
   const today = useToday();
 

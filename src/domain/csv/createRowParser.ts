@@ -9,7 +9,7 @@ import type { DateOrder } from './parseDate';
 import type { CsvRow } from './parseRows';
 import type { CsvTable } from './readTable';
 
-export interface AssetRow {
+export interface ParsedRow {
   rowNumber: number;
   values: RowValues;
   room: RoomDetails | null;
@@ -33,12 +33,12 @@ function getCell({ cells }: CsvRow, columnIndex: number | undefined): string {
 }
 
 /** Returns a function that reads one row of table, independently of the other rows. */
-export function createAssetRowParser(
+export function createRowParser(
   table: CsvTable,
   mapping: ColumnMapping,
   dateOrder: DateOrder,
   rules: ParsingRules,
-): (row: CsvRow) => AssetRow | SkippedRow {
+): (row: CsvRow) => ParsedRow | SkippedRow {
   const { shape } = createAssetSchema(rules.today);
   const parsers = createCellParsers(rules, dateOrder);
   const parsersByField: Partial<Record<ImportField, CellParser>> = parsers;

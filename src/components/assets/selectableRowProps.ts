@@ -1,6 +1,6 @@
 import type { AssetListItem } from '../../database/assets/assetListQueries';
 
-export interface AssetRowProps {
+export interface SelectableRowProps {
   asset: AssetListItem;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
@@ -9,7 +9,7 @@ export interface AssetRowProps {
 }
 
 /** A tap opens the asset and a long press selects it; in selection mode, a tap toggles it. */
-export function getRowPressProps({ asset, isSelected, onOpen, onToggle }: AssetRowProps) {
+export function getRowPressProps({ asset, isSelected, onOpen, onToggle }: SelectableRowProps) {
   const isSelecting = isSelected !== undefined;
   return {
     role: isSelecting ? 'checkbox' : 'button',

@@ -2,7 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type AssetRowProps, getRowPressProps } from '../../../components/assets/assetRowProps';
+import {
+  getRowPressProps,
+  type SelectableRowProps,
+} from '../../../components/assets/selectableRowProps';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { CheckboxIcon } from '../../../components/common/CheckboxIcon';
@@ -11,7 +14,7 @@ import { StatusChip } from '../../../components/common/StatusChip';
 import { SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 
-export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
+export const AssetListRow = memo(function AssetListRow(props: SelectableRowProps) {
   const { asset, isSelected } = props;
   const { t } = useTranslation();
   const roomName = asset.roomName ?? t('common.noRoom');
