@@ -45,7 +45,7 @@ function createSceneDriver(page: Page, locale: string, variantName: string) {
 export type SceneDriver = ReturnType<typeof createSceneDriver>;
 
 /**
- * Declares a walk through the preview, opened with query, that runs in every language and theme.
+ * Declares a test that opens the preview with query and runs in every language and theme.
  * A title that contains `@main` also runs at the narrowest and at the tablet width.
  */
 export function defineScene(

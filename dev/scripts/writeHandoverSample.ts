@@ -59,7 +59,7 @@ async function generateFiles(browser: Browser, storageDirectory: string, languag
   };
 }
 
-async function main(): Promise<void> {
+async function writeHandoverSample(): Promise<void> {
   const { outputDirectory, language } = parseArguments();
   await fs.mkdir(outputDirectory, { recursive: true });
   const browser = await chromium.launch(createLaunchOptions());
@@ -77,7 +77,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: unknown) => {
+writeHandoverSample().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

@@ -6,8 +6,8 @@ export const SUGGESTED_CODE_PREFIX = 'NEW-';
 /** Returns the first of `NEW-001`, `NEW-002`, … that is not among usedCodes. */
 export function suggestAssetCode(usedCodes: string[]): string {
   const usedKeys = new Set(usedCodes.map(createMatchKey));
-  for (let number = 1; ; number += 1) {
-    const code = SUGGESTED_CODE_PREFIX + String(number).padStart(3, '0');
+  for (let sequenceNumber = 1; ; sequenceNumber += 1) {
+    const code = SUGGESTED_CODE_PREFIX + String(sequenceNumber).padStart(3, '0');
     if (!usedKeys.has(createMatchKey(code))) {
       return code;
     }

@@ -33,18 +33,22 @@ function convertDigitsToNumber(value: unknown): unknown {
   return typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value;
 }
 
-function createRequiredText(maxLength: number, blank: ValidationCode, tooLong: ValidationCode) {
-  return z.string().trim().min(1, blank).max(maxLength, tooLong);
+function createRequiredTextSchema(
+  maxLength: number,
+  blankCode: ValidationCode,
+  tooLongCode: ValidationCode,
+) {
+  return z.string().trim().min(1, blankCode).max(maxLength, tooLongCode);
 }
 
-function createOptionalInteger(min: number, max: number, code: ValidationCode) {
+function createOptionalIntegerSchema(min: number, max: number, code: ValidationCode) {
   return z.preprocess(
     (value) => convertBlankToNull(convertDigitsToNumber(value)),
     z.number({ message: code }).int(code).min(min, code).max(max, code).nullable(),
   );
 }
 
-function createOptionalPastDate(today: PlainDate) {
+function createOptionalPastDateSchema(today: PlainDate) {
   const isValidDate = (date: string) => isPlainDate(date) && date >= MIN_MAINTENANCE_DATE;
   return z
     .string()
@@ -61,43 +65,51 @@ const conditionSchema = z.custom<Condition>(
 );
 
 export const projectSchema = z.object({
-  name: createRequiredText(LIMITS.projectNameLength, 'nameRequired', 'projectNameTooLong'),
+  name: createRequiredTextSchema(LIMITS.projectNameLength, 'nameRequired', 'projectNameTooLong'),
   client: optionalTextSchema,
   reference: optionalTextSchema,
   notes: optionalTextSchema,
 });
 
 export const roomSchema = z.object({
-  name: createRequiredText(LIMITS.roomNameLength, 'nameRequired', 'roomNameTooLong'),
+  name: createRequiredTextSchema(LIMITS.roomNameLength, 'nameRequired', 'roomNameTooLong'),
   floor: optionalTextSchema,
 });
 
 export function createBuildingSchema(today: PlainDate) {
   return z.object({
-    name: createRequiredText(LIMITS.buildingNameLength, 'nameRequired', 'buildingNameTooLong'),
+    name: createRequiredTextSchema(
+      LIMITS.buildingNameLength,
+      'nameRequired',
+      'buildingNameTooLong',
+    ),
     address: optionalTextSchema,
-    yearBuilt: createOptionalInteger(LIMITS.minYearBuilt, getYear(today), 'yearBuiltInvalid'),
-    floors: createOptionalInteger(1, LIMITS.maxFloorCount, 'floorCountInvalid'),
+    yearBuilt: createOptionalIntegerSchema(LIMITS.minYearBuilt, getYear(today), 'yearBuiltInvalid'),
+    floors: createOptionalIntegerSchema(1, LIMITS.maxFloorCount, 'floorCountInvalid'),
     notes: optionalTextSchema,
   });
 }
 
 export function createAssetSchema(today: PlainDate) {
   return z.object({
-    code: createRequiredText(LIMITS.assetCodeLength, 'codeRequired', 'assetCodeTooLong'),
-    name: createRequiredText(LIMITS.assetNameLength, 'nameRequired', 'assetNameTooLong'),
+    code: createRequiredTextSchema(LIMITS.assetCodeLength, 'codeRequired', 'assetCodeTooLong'),
+    name: createRequiredTextSchema(LIMITS.assetNameLength, 'nameRequired', 'assetNameTooLong'),
     type: optionalTextSchema,
     brand: optionalTextSchema,
     model: optionalTextSchema,
     serialNumber: optionalTextSchema,
     roomId: z.string().nullable(),
-    installYear: createOptionalInteger(LIMITS.minInstallYear, getYear(today), 'installYearInvalid'),
-    maintenanceIntervalMonths: createOptionalInteger(
+    installYear: createOptionalIntegerSchema(
+      LIMITS.minInstallYear,
+      getYear(today),
+      'installYearInvalid',
+    ),
+    maintenanceIntervalMonths: createOptionalIntegerSchema(
       1,
       LIMITS.maxIntervalMonths,
       'intervalInvalid',
     ),
-    lastMaintenanceDate: createOptionalPastDate(today),
+    lastMaintenanceDate: createOptionalPastDateSchema(today),
     condition: conditionSchema.nullable(),
     notes: optionalTextSchema,
   });

@@ -1,6 +1,6 @@
 import type { Steps } from '../domain/steps';
 
-const MAX_BLOCKING_MILLISECONDS = 40;
+const MAX_BLOCKING_MS = 40;
 
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -13,7 +13,7 @@ export async function runSteps<Result>(
   let startTime = performance.now();
   let step = steps.next();
   while (!step.done) {
-    if (performance.now() - startTime > MAX_BLOCKING_MILLISECONDS) {
+    if (performance.now() - startTime > MAX_BLOCKING_MS) {
       onProgress?.(step.value);
       await new Promise((resolve) => setTimeout(resolve, 0));
       startTime = performance.now();

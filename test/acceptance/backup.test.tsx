@@ -21,7 +21,7 @@ async function renderCreatedBackup() {
 }
 
 /** Picks content on the restore screen, opened from the empty home screen. */
-async function pickOnEmptyPhone(content: Uint8Array | string) {
+async function pickBackupInEmptyApp(content: Uint8Array | string) {
   const context = await createTestContext();
   await renderApp(context);
   await pressText('Restore a backup');
@@ -97,7 +97,7 @@ describe('creating a backup', () => {
 
 describe('restoring a backup', () => {
   it('shows what the backup holds before it writes', async () => {
-    const context = await pickOnEmptyPhone(await createSampleBackup());
+    const context = await pickBackupInEmptyApp(await createSampleBackup());
 
     await screen.findByText('1 building · 2 assets · 3 photos and videos');
 
@@ -105,7 +105,7 @@ describe('restoring a backup', () => {
   });
 
   it('lists the restored project on the home screen', async () => {
-    await pickOnEmptyPhone(await createSampleBackup());
+    await pickBackupInEmptyApp(await createSampleBackup());
 
     await pressButton('Restore 1 project');
     await pressButton('View projects');
@@ -124,13 +124,13 @@ describe('restoring a backup', () => {
   });
 
   it('refuses a truncated backup with the remedy', async () => {
-    await pickOnEmptyPhone((await createSampleBackup()).slice(0, -100));
+    await pickBackupInEmptyApp((await createSampleBackup()).slice(0, -100));
 
     expect(await screen.findByText(/Download or copy it again/)).toBeOnTheScreen();
   });
 
   it('can be tried again after a failed write', async () => {
-    const context = await pickOnEmptyPhone(await createSampleBackup());
+    const context = await pickBackupInEmptyApp(await createSampleBackup());
     jest.spyOn(context.files, 'openForWriting').mockRejectedValueOnce(new Error('Disk full'));
 
     await pressButton('Restore 1 project');
@@ -141,7 +141,7 @@ describe('restoring a backup', () => {
   });
 
   it('deletes the picked copy after restoring', async () => {
-    const context = await pickOnEmptyPhone(await createSampleBackup());
+    const context = await pickBackupInEmptyApp(await createSampleBackup());
 
     await pressButton('Restore 1 project');
 
@@ -149,7 +149,7 @@ describe('restoring a backup', () => {
   });
 
   it('deletes the picked copy of a refused file', async () => {
-    const context = await pickOnEmptyPhone('code;name');
+    const context = await pickBackupInEmptyApp('code;name');
 
     await screen.findByText('This is not a Walkdown backup');
 
@@ -157,7 +157,7 @@ describe('restoring a backup', () => {
   });
 
   it('deletes the picked copy when the user leaves', async () => {
-    const context = await pickOnEmptyPhone(await createSampleBackup());
+    const context = await pickBackupInEmptyApp(await createSampleBackup());
     await screen.findByText('In this backup');
 
     await pressButton('Back');

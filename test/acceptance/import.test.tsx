@@ -279,7 +279,7 @@ describe('navigation', () => {
     expect(await screen.findByText('1 added')).toBeOnTheScreen();
   });
 
-  it('starts afresh after the user stops an import', async () => {
+  it('returns to the first step after the user stops an import', async () => {
     const { context } = await createTestBuilding();
     await renderReviewStep(context, ONE_ROW);
 

@@ -27,10 +27,10 @@ async function eraseAllData(confirmationText) {
 
 it.each(['ERASE', 'WISSEN'])(
   'check 11: erasing with %s empties the home screen and the media',
-  async (word) => {
+  async (confirmationText) => {
     const context = await renderSettings();
 
-    await eraseAllData(word);
+    await eraseAllData(confirmationText);
 
     expect(context.files.listUris()).toEqual([]);
   },

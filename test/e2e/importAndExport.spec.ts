@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { openPreview } from '../../dev/browser/openPreview';
 import { createPreviewActions } from '../../dev/browser/previewActions';
-import { createBuilding, exportRows, importList, openBuilding } from './support/journeySteps';
+import { createBuilding, exportRows, importList, openBuilding } from './support/userFlows';
 
 const ASSET_LIST = `Asset tag;Description;Location
 AHU-01;Air handler;Roof

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openPreview } from '../../dev/browser/openPreview';
 import { createPreviewActions } from '../../dev/browser/previewActions';
 import { DEV_SERVER_URL } from '../../dev/browser/previewUrl';
-import { createBuilding, exportFile, importList, takePhoto } from './support/journeySteps';
+import { createBuilding, exportFile, importList, takePhoto } from './support/userFlows';
 
 /** The preview page, the bundles, their assets, and the files of the browser's FileStore. */
 const OWN_PATH_PATTERN =

@@ -9,7 +9,7 @@ import {
   importList,
   openBuilding,
   takePhoto,
-} from './support/journeySteps';
+} from './support/userFlows';
 
 const ASSET_COUNT = 100;
 const ROOM_COUNT = 6;

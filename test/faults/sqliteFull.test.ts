@@ -4,7 +4,7 @@ import { updateEvidence } from '../../src/services/evidence/saveEvidence';
 import type { TestContext } from '../support/createTestContext';
 import { importCsvText } from '../support/importCsv';
 import { seedAssets } from '../support/seedData';
-import { getSnapshot, seedSurvey, type Survey } from './support/seedSurvey';
+import { getSnapshot, seedSurvey, type SeededSurvey } from './support/seedSurvey';
 import { prepareRestore } from './support/writeUseCases';
 
 /** Longer than a database page, so that storing it requires new pages. */
@@ -15,7 +15,7 @@ function setMaxPageCount({ database }: TestContext, maxPageCount: number) {
   return database.read((reader) => reader.getAll(`PRAGMA max_page_count = ${maxPageCount}`));
 }
 
-const GROWING_USE_CASES: Record<string, (survey: Survey) => unknown> = {
+const GROWING_USE_CASES: Record<string, (survey: SeededSurvey) => unknown> = {
   'editing an asset': ({ context, buildingId, fan }) => {
     const details = { ...getAssetDetails(fan), notes: LONG_TEXT };
     return () => saveAsset(context, { buildingId, assetId: fan.id, details });

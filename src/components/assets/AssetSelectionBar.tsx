@@ -63,8 +63,8 @@ export function AssetSelectionBar({ list }: { list: AssetList }) {
         <RoomPickerDialog
           title={t('assets.moveToRoom')}
           buildingId={buildingId}
-          offersNoRoom
-          offersNewRoom
+          includesNoRoomOption
+          allowsRoomCreation
           onSelect={applyRoom}
           onDismiss={() => setIsPickingRoom(false)}
         />

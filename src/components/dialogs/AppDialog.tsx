@@ -16,7 +16,7 @@ interface AppDialogProps {
   title: string;
   /** Called for Android Back and a tap outside the dialog. */
   onDismiss: () => void;
-  /** False keeps typed text safe from a stray tap outside the dialog. */
+  /** False ignores taps outside the dialog, so that typed text is not discarded. */
   isDismissedByBackdrop?: boolean;
   /** Text AppButton elements, with the confirming one last. */
   actions: ReactNode;

@@ -12,9 +12,9 @@ interface RoomPickerDialogProps {
   buildingId: string;
   selectedRoomId?: string | null;
   excludedRoomId?: string;
-  offersNoRoom?: boolean;
-  offersNewRoom?: boolean;
-  /** roomId is null only for the option that offersNoRoom adds. */
+  includesNoRoomOption?: boolean;
+  allowsRoomCreation?: boolean;
+  /** roomId is null only for the option that includesNoRoomOption adds. */
   onSelect: (roomId: string | null) => void;
   onDismiss: () => void;
 }
@@ -24,8 +24,8 @@ export function RoomPickerDialog({
   buildingId,
   selectedRoomId,
   excludedRoomId,
-  offersNoRoom = false,
-  offersNewRoom = false,
+  includesNoRoomOption = false,
+  allowsRoomCreation = false,
   onSelect,
   onDismiss,
 }: RoomPickerDialogProps) {
@@ -52,11 +52,11 @@ export function RoomPickerDialog({
   return (
     <OptionPickerDialog
       title={title}
-      options={offersNoRoom && error === null ? [noRoomOption, ...options] : options}
+      options={includesNoRoomOption && error === null ? [noRoomOption, ...options] : options}
       selectedValue={selectedRoomId}
       emptyText={error === null ? t('rooms.noOtherRooms') : t('errors.loadFailed')}
       extraAction={
-        offersNewRoom && (
+        allowsRoomCreation && (
           <AppButton
             variant="text"
             icon="plus"

@@ -30,7 +30,7 @@ const GROUP_CONDITIONS: Record<MaintenanceGroup, string> = {
 function createSelection({ buildingId, today, hidesAbsentAssets }: MaintenanceFilter) {
   const statusCondition = hidesAbsentAssets ? "AND status IN ('open', 'found')" : '';
   return {
-    source: `FROM assets INDEXED BY assetsByDueDate WHERE buildingId = ?1 ${statusCondition}`,
+    fromClause: `FROM assets INDEXED BY assetsByDueDate WHERE buildingId = ?1 ${statusCondition}`,
     parameters: [buildingId, today, calculateDueSoonLimit(today)],
   };
 }
@@ -39,9 +39,9 @@ export async function getMaintenanceCounts(
   reader: Reader,
   filter: MaintenanceFilter,
 ): Promise<MaintenanceCounts> {
-  const { source, parameters } = createSelection(filter);
+  const { fromClause, parameters } = createSelection(filter);
   const columns = Object.entries(GROUP_CONDITIONS).map(
-    ([group, condition]) => `(SELECT count(*) ${source} AND ${condition}) AS ${group}`,
+    ([group, condition]) => `(SELECT count(*) ${fromClause} AND ${condition}) AS ${group}`,
   );
   const [counts] = await reader.getAll<MaintenanceCounts>(
     `SELECT ${columns.join(', ')}`,
@@ -56,10 +56,10 @@ export async function countDueAssetsByMonth(
   filter: MaintenanceFilter,
   endDate: PlainDate,
 ): Promise<Record<string, number>> {
-  const { source, parameters } = createSelection(filter);
+  const { fromClause, parameters } = createSelection(filter);
   const rows = await reader.getAll<{ month: string; assetCount: number }>(
     `SELECT substr(nextDueDate, 1, 7) AS month, count(*) AS assetCount
-    ${source} AND nextDueDate >= ?2 AND nextDueDate < ?4 GROUP BY month`,
+    ${fromClause} AND nextDueDate >= ?2 AND nextDueDate < ?4 GROUP BY month`,
     [...parameters, endDate],
   );
   return Object.fromEntries(rows.map((row) => [row.month, row.assetCount]));
@@ -72,12 +72,13 @@ export async function getMaintenancePage(
   group: MaintenanceGroup | null,
   { offset, limit }: PageRange,
 ): Promise<Page<MaintenanceItem>> {
-  const { source, parameters } = createSelection(filter);
-  const groupSource = group === null ? source : `${source} AND ${GROUP_CONDITIONS[group]}`;
+  const { fromClause, parameters } = createSelection(filter);
+  const groupFromClause =
+    group === null ? fromClause : `${fromClause} AND ${GROUP_CONDITIONS[group]}`;
   const rows = await reader.getAll<PageRow<MaintenanceItem>>(
     `SELECT id, code, name, status, lastMaintenanceDate, maintenanceIntervalMonths, nextDueDate,
-      (SELECT count(*) ${groupSource}) AS totalCount
-    ${groupSource} ORDER BY nextDueDate NULLS LAST, sortKey LIMIT ?4 OFFSET ?5`,
+      (SELECT count(*) ${groupFromClause}) AS totalCount
+    ${groupFromClause} ORDER BY nextDueDate NULLS LAST, sortKey LIMIT ?4 OFFSET ?5`,
     [...parameters, limit, offset],
   );
   return createPage(rows);

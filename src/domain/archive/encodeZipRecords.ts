@@ -19,10 +19,10 @@ const REGULAR_FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
 const UTF8_FLAG = 1 << 11;
 const DOS_EPOCH_YEAR = 1980;
 
-type Field = [byteCount: 2 | 4 | 8, value: number];
+type RecordField = [byteCount: 2 | 4 | 8, value: number];
 
 /** Returns the fields in little-endian order, followed by the trailers. */
-function encodeRecord(fields: Field[], ...trailers: Uint8Array[]): Uint8Array {
+function encodeRecord(fields: RecordField[], ...trailers: Uint8Array[]): Uint8Array {
   const bytes: number[] = [];
   for (const [byteCount, value] of fields) {
     for (let byteIndex = 0; byteIndex < byteCount; byteIndex++) {
@@ -32,7 +32,7 @@ function encodeRecord(fields: Field[], ...trailers: Uint8Array[]): Uint8Array {
   return Uint8Array.from(bytes.concat(...trailers.map((trailer) => Array.from(trailer))));
 }
 
-function createDosTimeFields(date: Date): Field[] {
+function createDosTimeFields(date: Date): RecordField[] {
   const yearOffset = Math.max(0, date.getFullYear() - DOS_EPOCH_YEAR);
   return [
     [2, (date.getHours() << 11) | (date.getMinutes() << 5) | (date.getSeconds() >> 1)],
@@ -45,7 +45,11 @@ function requiresZip64(entry: ZipEntry): boolean {
 }
 
 /** Returns the run of fields that the local and the central header have in common. */
-function createEntryFields(entry: ZipEntry, modifiedAt: Date, pathBytes: Uint8Array): Field[] {
+function createEntryFields(
+  entry: ZipEntry,
+  modifiedAt: Date,
+  pathBytes: Uint8Array,
+): RecordField[] {
   if (entry.byteCount >= MAX_UINT32) {
     throw new RangeError(`byteCount ${entry.byteCount} of entry ${entry.path} is 4 GiB or more`);
   }
@@ -75,7 +79,7 @@ export function encodeLocalHeader(entry: ZipEntry, modifiedAt: Date): Uint8Array
 
 export function encodeCentralHeader(entry: ZipEntry, modifiedAt: Date): Uint8Array {
   const pathBytes = utf8fromStringLoose(entry.path);
-  const zip64Fields: Field[] = [
+  const zip64Fields: RecordField[] = [
     [2, ZIP64_EXTRA_ID],
     [2, 8], // data length
     [8, entry.headerOffset],
@@ -98,7 +102,7 @@ export function encodeCentralHeader(entry: ZipEntry, modifiedAt: Date): Uint8Arr
   );
 }
 
-function createZip64EndFields(directory: CentralDirectoryLocation): Field[] {
+function createZip64EndFields(directory: CentralDirectoryLocation): RecordField[] {
   return [
     [4, SIGNATURES.zip64EndRecord],
     [8, RECORD_SIZES.zip64EndRecord - 12], // length after this field

@@ -9,7 +9,7 @@ import type { ValueRejection } from './importPlan';
 import { type DateOrder, parseDate } from './parseDate';
 import {
   type ConditionLabels,
-  meansNoValue,
+  isNoValueMarker,
   parseCondition,
   parseIntervalMonths,
   parseYear,
@@ -69,7 +69,7 @@ function createTypedParser(
 ): CellParser {
   // Unreadable text goes to the schema as it is, which rejects it with the field's own code.
   return cacheResults((cell) =>
-    meansNoValue(cell)
+    isNoValueMarker(cell)
       ? { value: null, rejection: null }
       : validateValue(schema, parseText(cell) ?? cell),
   );

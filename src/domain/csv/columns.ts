@@ -22,8 +22,8 @@ function createNameAllocator(): (name: string) => string {
   const usedNames = new Set<string>();
   return (name) => {
     let distinctName = name;
-    for (let number = 2; usedNames.has(distinctName); number++) {
-      distinctName = `${name} (${number})`;
+    for (let suffixNumber = 2; usedNames.has(distinctName); suffixNumber++) {
+      distinctName = `${name} (${suffixNumber})`;
     }
     usedNames.add(distinctName);
     return distinctName;

@@ -1,4 +1,4 @@
-import { meansNoValue, parseCondition, parseIntervalMonths, parseYear } from './parseNumbers';
+import { isNoValueMarker, parseCondition, parseIntervalMonths, parseYear } from './parseNumbers';
 
 it.each([
   ['12', 12],
@@ -42,5 +42,5 @@ it.each([
 });
 
 it.each(['n/a', 'NA', 'n.v.t.', '-'])('treats %s as no value', (cell) => {
-  expect(meansNoValue(cell)).toBe(true);
+  expect(isNoValueMarker(cell)).toBe(true);
 });

@@ -36,7 +36,7 @@ const MONTHS_BY_FREQUENCY = createMonthTable([
 ]);
 
 /** True for `n/a`, `n.v.t.` and the like, which are blank in a number or date column. */
-export function meansNoValue(cell: string): boolean {
+export function isNoValueMarker(cell: string): boolean {
   return NO_VALUE_PATTERN.test(cell);
 }
 
@@ -47,9 +47,9 @@ function parseInteger(cell: string): number | null {
 
 /** The year of a date does not depend on the order of its day and month. */
 export function parseYear(cell: string, currentYear: number): number | null {
-  const number = parseInteger(cell.replace(GROUPED_YEAR_PATTERN, '$1$2'));
-  if (number !== null && number <= 9999) {
-    return number;
+  const year = parseInteger(cell.replace(GROUPED_YEAR_PATTERN, '$1$2'));
+  if (year !== null && year <= 9999) {
+    return year;
   }
   const date = parseDate(cell, 'dmy', currentYear) ?? parseDate(cell, 'mdy', currentYear);
   return date === null ? null : getYear(date);

@@ -38,13 +38,13 @@ export function createRoomResolver(storedRooms: Room[]): RoomResolver {
     getStoredRoom: (roomId) => roomsById.get(roomId) ?? null,
     declareRoom: (details) => indexByName(getOrCreateRoom(details)),
     resolveRoom(details, currentRoom) {
-      const namesakes =
+      const sameNameRooms =
         details.floor === null ? roomsByName.get(createMatchKey(details.name)) : undefined;
-      if (currentRoom !== null && namesakes?.has(currentRoom)) {
+      if (currentRoom !== null && sameNameRooms?.has(currentRoom)) {
         return currentRoom;
       }
-      const [onlyNamesake] = namesakes?.size === 1 ? namesakes : [];
-      return onlyNamesake ?? getOrCreateRoom(details);
+      const [onlyMatch] = sameNameRooms?.size === 1 ? sameNameRooms : [];
+      return onlyMatch ?? getOrCreateRoom(details);
     },
   };
 }

@@ -47,7 +47,7 @@ function createNameCounter(): (name: string) => number {
 }
 
 /** Returns a function that turns text into a directory name that it has not returned before. */
-function createDirectoryNamer(reservedNames: string[] = []): (text: string) => string {
+function createDirectoryNameAllocator(reservedNames: string[] = []): (text: string) => string {
   const countName = createNameCounter();
   reservedNames.forEach(countName);
   return (text) => {
@@ -61,16 +61,16 @@ function createDirectoryNamer(reservedNames: string[] = []): (text: string) => s
 }
 
 /** A room name that occurs on several floors is followed by its floor. */
-function nameRoomDirectories(rooms: Room[]): Map<string, string> {
+function createRoomDirectoryNames(rooms: Room[]): Map<string, string> {
   const countName = createNameCounter();
   const repeatedKeys = new Set(
     rooms.filter((room) => countName(room.name) > 1).map((room) => createMatchKey(room.name)),
   );
-  const nameDirectory = createDirectoryNamer();
+  const allocateName = createDirectoryNameAllocator();
   return new Map(
     rooms.map(({ id, name, floor }) => {
       const hasFloorSuffix = floor !== null && repeatedKeys.has(createMatchKey(name));
-      return [id, nameDirectory(hasFloorSuffix ? `${name} - ${floor}` : name)];
+      return [id, allocateName(hasFloorSuffix ? `${name} - ${floor}` : name)];
     }),
   );
 }
@@ -80,12 +80,12 @@ export function assignPackagePaths(
   buildings: BuildingSurvey[],
   rootPaths: string[],
 ): PackagedEvidence[] {
-  const nameBuildingDirectory = createDirectoryNamer(rootPaths);
+  const allocateBuildingName = createDirectoryNameAllocator(rootPaths);
   const countPrefix = createNameCounter();
 
   return buildings.flatMap((survey) => {
-    const buildingDirectory = nameBuildingDirectory(survey.building.name);
-    const roomDirectories = nameRoomDirectories(survey.rooms);
+    const buildingDirectory = allocateBuildingName(survey.building.name);
+    const roomDirectories = createRoomDirectoryNames(survey.rooms);
     return listEvidenceContexts(survey).map((item) => {
       const { evidence, room, assets } = item;
       const code = createSegment(assets[0]?.code ?? UNLINKED_CODE);

@@ -66,7 +66,9 @@ function listOverdueAssets(items: LocatedAsset[], today: PlainDate): Findings['o
       const isOverdue = dueDate !== null && getMaintenanceGroup(dueDate, today) === 'overdue';
       return isOverdue ? [{ ...item, dueDate }] : [];
     })
-    .sort((a, b) => Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate));
+    .sort(
+      (left, right) => Number(left.dueDate > right.dueDate) - Number(left.dueDate < right.dueDate),
+    );
 }
 
 export function collectFindings(buildings: BuildingSurvey[], today: PlainDate): Findings {
@@ -77,7 +79,7 @@ export function collectFindings(buildings: BuildingSurvey[], today: PlainDate): 
     addedOnSite: items.filter(({ asset }) => asset.source === 'manual'),
     poorCondition: items
       .filter((item) => getCondition(item) >= MIN_POOR_CONDITION)
-      .sort((a, b) => getCondition(b) - getCondition(a)),
+      .sort((left, right) => getCondition(right) - getCondition(left)),
     overdue: listOverdueAssets(items, today),
   };
 }

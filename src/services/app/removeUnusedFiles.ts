@@ -27,7 +27,7 @@ async function removeOrphanedMedia({ context, startedAt }: AppSession): Promise<
 /** Removes the temporary files of earlier launches, and media that an interrupted write left. */
 export async function removeUnusedFiles(session: AppSession): Promise<void> {
   await deleteCacheDirectories(session.context.files);
-  // Beside a new database, media files are the only remains of a lost one.
+  // When isNewDatabase is true, existing media can belong to a lost database and must be kept.
   if (!session.isNewDatabase) {
     await removeOrphanedMedia(session);
   }

@@ -19,7 +19,7 @@ export interface StagingDirectory {
 }
 
 /** Returns null when the file at uri is missing. */
-export async function findSource(
+export async function findArchiveSource(
   files: FileStore,
   path: string,
   uri: string,
@@ -28,12 +28,12 @@ export async function findSource(
   return info === null ? null : { path, uri, byteCount: info.byteCount };
 }
 
-export async function getSource(
+export async function getArchiveSource(
   files: FileStore,
   path: string,
   uri: string,
 ): Promise<ArchiveSource> {
-  const source = await findSource(files, path, uri);
+  const source = await findArchiveSource(files, path, uri);
   if (source === null) {
     throw new Error(`File ${uri} for path ${path} does not exist`);
   }
@@ -57,7 +57,7 @@ export async function createExportArchive(
   async function addText(path: string, text: string) {
     const uri = createUri();
     await files.writeFile(uri, text);
-    return getSource(files, path, uri);
+    return getArchiveSource(files, path, uri);
   }
 
   // Earlier archives can be gigabytes, and would otherwise stay until the next launch.
@@ -67,7 +67,7 @@ export async function createExportArchive(
     const sources = await collectSources({ createUri, addText });
     const stagedUri = createUri();
     await writeZipArchive(context, stagedUri, sources, writeOptions);
-    const { byteCount } = await getSource(files, name, stagedUri);
+    const { byteCount } = await getArchiveSource(files, name, stagedUri);
     const uri = files.getCacheUri(`${EXPORT_DIRECTORY}/${name}`);
     await files.moveFile(stagedUri, uri);
     return { name, uri, mimeType: ZIP_MIME_TYPE, byteCount };

@@ -12,7 +12,7 @@ export interface TaskOptions {
 
 export interface ProgressTracker {
   /** Records finished work, periodically yields to the event loop, and rejects after an abort. */
-  advance(amount?: number): Promise<void>;
+  addProgress(amount?: number): Promise<void>;
 }
 
 /** React Native's AbortSignal has no throwIfAborted. */
@@ -30,7 +30,7 @@ export function createProgressTracker(
   let lastYieldTime = -Infinity;
 
   return {
-    async advance(amount = 0) {
+    async addProgress(amount = 0) {
       finishedAmount += amount;
       if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
         onProgress?.(totalAmount === 0 ? 0 : Math.min(1, finishedAmount / totalAmount));

@@ -47,7 +47,7 @@ export async function readZipEntries(
     );
     entries.set(entry.path, entry);
     remainingBytes = remainingBytes.subarray(headerByteCount);
-    await tracker.advance(1);
+    await tracker.addProgress(1);
   }
   return entries;
 }
@@ -85,7 +85,7 @@ export async function readZipEntry(
   await streamZipEntry(archive, entry, (chunk) => {
     bytes.set(chunk, offset);
     offset += chunk.length;
-    return tracker.advance(chunk.length);
+    return tracker.addProgress(chunk.length);
   });
   return bytes;
 }

@@ -32,7 +32,7 @@ function createZipWriter(output: FileWriteHandle, modifiedAt: Date, tracker: Pro
   async function appendBytes(bytes: Uint8Array): Promise<void> {
     await output.write(bytes);
     offset += bytes.length;
-    await tracker.advance();
+    await tracker.addProgress();
   }
 
   async function addEntry({ path, byteCount }: ArchiveSource, input: FileReadHandle) {
@@ -45,7 +45,7 @@ function createZipWriter(output: FileWriteHandle, modifiedAt: Date, tracker: Pro
       if (isBuffered) {
         bufferedChunks.push(chunk);
       }
-      return tracker.advance(chunk.length);
+      return tracker.addProgress(chunk.length);
     });
 
     const entry = { path, byteCount, checksum, headerOffset: offset };

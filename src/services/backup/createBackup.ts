@@ -18,7 +18,7 @@ import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames'
 import {
   createExportArchive,
   type ExportArchive,
-  findSource,
+  findArchiveSource,
   type StagingDirectory,
 } from '../archive/createExportArchive';
 import {
@@ -58,8 +58,8 @@ async function stageBuilding(
   const backup: BuildingBackup = { ...rows, missingPaths: [] };
   const mediaSources: ArchiveSource[] = [];
   for (const path of listMediaPaths(listCaptures(rows))) {
-    await tracker.advance();
-    const source = await findSource(files, path, files.getDocumentUri(path));
+    await tracker.addProgress();
+    const source = await findArchiveSource(files, path, files.getDocumentUri(path));
     if (source === null) {
       backup.missingPaths.push(path);
     } else {
@@ -105,7 +105,7 @@ export async function createBackup(
       const staged = await stageBuilding(context, building, staging, tracker);
       sourceLists.push(staged.sources);
       missingFileCount += staged.missingFileCount;
-      await tracker.advance(1);
+      await tracker.addProgress(1);
     }
     return sourceLists.flat();
   }

@@ -18,7 +18,7 @@ import {
 } from '../../domain/backup/parseBackupEntries';
 import type { Asset, Timestamp } from '../../domain/entities';
 import { assertFreeSpace, sumByteCounts } from '../archive/assertFreeSpace';
-import { getSource } from '../archive/createExportArchive';
+import { getArchiveSource } from '../archive/createExportArchive';
 import { readFromFile } from '../archive/fileStreams';
 import {
   createProgressTracker,
@@ -54,7 +54,7 @@ async function readBuilding(
   const assets: Asset[] = [];
   for (const value of content.assets) {
     assets.push(parseAsset(value));
-    await tracker.advance(1);
+    await tracker.addProgress(1);
   }
   const building = { ...content, assets };
   assertBuildingIntegrity(building);
@@ -94,7 +94,7 @@ export async function inspectBackup(
   uri: string,
   options: TaskOptions = {},
 ): Promise<InspectedBackup> {
-  const file = await getSource(files, 'backup', uri);
+  const file = await getArchiveSource(files, 'backup', uri);
   const backup = await readFromFile(files, uri, (archive) =>
     readBackup(archive, file.byteCount, options),
   );

@@ -57,7 +57,7 @@ async function extractMedia(
       await writeToFile(files, files.getDocumentUri(targetPath), (output) =>
         streamZipEntry(archive, entry, async (chunk) => {
           await output.write(chunk);
-          await tracker.advance(chunk.length);
+          await tracker.addProgress(chunk.length);
         }),
       );
     }
@@ -77,13 +77,13 @@ async function insertRestoredRows(
   const buildingCount = projects.flatMap(({ buildings }) => buildings).length;
   const tracker = createProgressTracker(options, buildingCount);
   for (const { project, buildings, copyName, mapId } of projects) {
-    await tracker.advance();
+    await tracker.addProgress();
     await insertProjects(transaction, [
       { ...project, id: mapId(project.id), name: copyName ?? project.name },
     ]);
     for (const building of buildings) {
       await insertBuildingRows(transaction, mapBuildingIds(building, mapId));
-      await tracker.advance(1);
+      await tracker.addProgress(1);
     }
   }
 }

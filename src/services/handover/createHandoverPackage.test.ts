@@ -18,7 +18,7 @@ async function getPackageContents(project) {
 }
 
 /** Packages one photo for each location, and returns the media paths. */
-async function listMediaPaths(
+async function listPackagedMediaPaths(
   locations: { building?: string; room?: string; floor?: string; code?: string }[],
 ) {
   const project = await createTestBuilding();
@@ -75,13 +75,13 @@ it('numbers files whose names would differ only in case or in a replaced charact
 });
 
 it('makes every segment valid on Windows', async () => {
-  expect(await listMediaPaths([{ building: '../CON', room: 'aux', code: 'P<1>?' }])).toEqual([
-    '-CON/_aux/P-1--_overview_1.jpg',
-  ]);
+  expect(
+    await listPackagedMediaPaths([{ building: '../CON', room: 'aux', code: 'P<1>?' }]),
+  ).toEqual(['-CON/_aux/P-1--_overview_1.jpg']);
 });
 
 it('adds the floor to a room name that occurs twice', async () => {
-  expect(await listMediaPaths([{ floor: '1' }, { floor: '2' }])).toEqual([
+  expect(await listPackagedMediaPaths([{ floor: '1' }, { floor: '2' }])).toEqual([
     'Main building/Roof - 1/unlinked_overview_1.jpg',
     'Main building/Roof - 2/unlinked_overview_1.jpg',
   ]);
@@ -90,14 +90,16 @@ it('adds the floor to a room name that occurs twice', async () => {
 it('separates long building names that start alike', async () => {
   const prefix = 'x'.repeat(40);
 
-  expect(await listMediaPaths([{ building: `${prefix}a` }, { building: `${prefix}b` }])).toEqual([
+  expect(
+    await listPackagedMediaPaths([{ building: `${prefix}a` }, { building: `${prefix}b` }]),
+  ).toEqual([
     `${prefix}/Roof/unlinked_overview_1.jpg`,
     `${prefix} (2)/Roof/unlinked_overview_1.jpg`,
   ]);
 });
 
 it('does not name a directory after a file in the root', async () => {
-  expect(await listMediaPaths([{ building: 'Report.pdf' }])).toEqual([
+  expect(await listPackagedMediaPaths([{ building: 'Report.pdf' }])).toEqual([
     'Report.pdf (2)/Roof/unlinked_overview_1.jpg',
   ]);
 });

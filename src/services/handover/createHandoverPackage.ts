@@ -11,8 +11,8 @@ import type { ExportDelimiter } from '../../domain/settings';
 import { assertFreeSpace, sumByteCounts } from '../archive/assertFreeSpace';
 import {
   createExportArchive,
-  findSource,
-  getSource,
+  findArchiveSource,
+  getArchiveSource,
   type StagingDirectory,
 } from '../archive/createExportArchive';
 import {
@@ -45,13 +45,13 @@ async function findMediaSources(
   const mediaSources: ArchiveSource[] = [];
   const missingIds = new Set<string>();
   for (const { path, evidence } of items) {
-    const source = await findSource(files, path, files.getDocumentUri(evidence.filePath));
+    const source = await findArchiveSource(files, path, files.getDocumentUri(evidence.filePath));
     if (source === null) {
       missingIds.add(evidence.id);
     } else {
       mediaSources.push(source);
     }
-    await tracker.advance(1);
+    await tracker.addProgress(1);
   }
   return { mediaSources, missingIds };
 }
@@ -76,7 +76,7 @@ export async function createHandoverPackage(
     const reportOptions = createSubtaskOptions(options, 0, REPORT_PROGRESS_SHARE);
     await printReport(context, { survey, language, targetUri }, reportOptions);
     return [
-      await getSource(files, REPORT_PATH, targetUri),
+      await getArchiveSource(files, REPORT_PATH, targetUri),
       await staging.addText(assetsCsv.fileName, assetsCsv.text),
       await staging.addText(EVIDENCE_CSV_PATH, writeEvidenceCsv(items, missingIds, delimiter)),
       ...mediaSources,

@@ -75,7 +75,7 @@ export async function loadReportPhotos(
 
   for (const item of [...items.filter(isDefect), ...items.filter((item) => !isDefect(item))]) {
     await addItem(item);
-    await tracker.advance(1);
+    await tracker.addProgress(1);
   }
   return photos;
 }

@@ -9,11 +9,11 @@ import {
   type Interceptor,
   interceptOperations,
 } from './interceptOperations';
-import { getSnapshot, seedSurvey, type Snapshot, type Survey } from './seedSurvey';
+import { getSnapshot, seedSurvey, type Snapshot, type SeededSurvey } from './seedSurvey';
 
 /** Arranges a use case, free of faults, and returns the function that executes it. */
 export type UseCase = (
-  survey: Survey,
+  survey: SeededSurvey,
   session: AppSession,
 ) => (() => Promise<unknown>) | Promise<() => Promise<unknown>>;
 

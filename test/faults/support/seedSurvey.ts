@@ -57,7 +57,7 @@ export async function seedSurvey() {
   };
 }
 
-export type Survey = Awaited<ReturnType<typeof seedSurvey>>;
+export type SeededSurvey = Awaited<ReturnType<typeof seedSurvey>>;
 
 /** Writes the temporary file that the camera would. */
 export async function seedCapture(

@@ -26,7 +26,7 @@ import { seedDraft } from '../../support/evidenceActions';
 import { importCsvText } from '../../support/importCsv';
 import { seedBuilding, seedProject, seedRoom } from '../../support/seedData';
 import type { UseCase } from './faultTrials';
-import { seedCapture, type Survey } from './seedSurvey';
+import { seedCapture, type SeededSurvey } from './seedSurvey';
 
 const CSV_TEXT = 'code;name;room;status\nP-1;Renamed pump;;found\nB-1;Boiler;Basement;found\n';
 
@@ -36,17 +36,17 @@ export async function prepareRestore(context: TestContext) {
   return () => restoreBackup(context, backup, () => '(copy)');
 }
 
-function markPumpsFound({ context, buildingId, boosterPump, sumpPump }: Survey) {
+function markPumpsFound({ context, buildingId, boosterPump, sumpPump }: SeededSurvey) {
   const assetIds = [boosterPump.id, sumpPump.id];
   return setAssetStatus(context, { buildingId, assetIds, status: 'found' });
 }
 
-function movePumpsToRoof({ context, buildingId, boosterPump, sumpPump, roofId }: Survey) {
+function movePumpsToRoof({ context, buildingId, boosterPump, sumpPump, roofId }: SeededSurvey) {
   const assetIds = [boosterPump.id, sumpPump.id];
   return moveAssets(context, { buildingId, assetIds, roomId: roofId });
 }
 
-async function prepareDraft({ context, roomId }: Survey, kind: EvidenceKind) {
+async function prepareDraft({ context, roomId }: SeededSurvey, kind: EvidenceKind) {
   const capture = await seedCapture(context, kind);
   return () => createDraft(context, { roomId, assetId: null, capture });
 }

@@ -116,7 +116,7 @@ export function AssetEditor({ asset, previousId, nextId, onShowAsset }: AssetEdi
         <RoomPickerDialog
           title={t('assets.chooseRoomForCapture')}
           buildingId={buildingId}
-          offersNewRoom
+          allowsRoomCreation
           onSelect={(roomId) => {
             setPendingCaptureMode(null);
             form.setValue('roomId', roomId, { shouldDirty: true });

@@ -67,7 +67,7 @@ export function AssetFilterBar({ list }: { list: AssetList }) {
           title={t('fields.room')}
           buildingId={buildingId}
           selectedRoomId={roomId}
-          offersNoRoom
+          includesNoRoomOption
           onSelect={(value) => applyCriteria({ roomId: value })}
           onDismiss={closePicker}
         />

@@ -34,8 +34,8 @@ export function RoomField({ form, buildingId }: RoomFieldProps) {
           title={t('fields.room')}
           buildingId={buildingId}
           selectedRoomId={roomId}
-          offersNoRoom
-          offersNewRoom
+          includesNoRoomOption
+          allowsRoomCreation
           onSelect={(selectedRoomId) => {
             onChange(selectedRoomId);
             setIsPicking(false);

@@ -5,7 +5,7 @@ import type { PendingCapture } from '../../../hooks/evidence/useCaptureReview';
 import type { CaptureTarget } from '../../../hooks/evidence/useDrafts';
 import { joinDetails } from '../../../i18n/formatters';
 import type { CameraSettings } from './cameraSettings';
-import { CameraStage } from './CameraStage';
+import { CameraStep } from './CameraStep';
 import { CaptureReview } from './CaptureReview';
 
 interface CaptureFlowProps {
@@ -24,7 +24,7 @@ export function CaptureFlow({ target, initialMode }: CaptureFlowProps) {
   const title = joinDetails([target.asset?.code, target.room.name]);
 
   return capture === null ? (
-    <CameraStage
+    <CameraStep
       title={title}
       settings={settings}
       onSettingsChange={setSettings}

@@ -30,11 +30,11 @@ export function ShutterButton({
   );
 }
 
-const disc = { width: 66, height: 66, borderRadius: 33 };
+const DISC_STYLE = { width: 66, height: 66, borderRadius: 33 };
 
 const styles = StyleSheet.create({
-  photo: { ...disc, backgroundColor: OVERLAY_COLORS.content },
-  video: { ...disc, backgroundColor: OVERLAY_COLORS.recording },
+  photo: { ...DISC_STYLE, backgroundColor: OVERLAY_COLORS.content },
+  video: { ...DISC_STYLE, backgroundColor: OVERLAY_COLORS.recording },
   stop: {
     width: 32,
     height: 32,

@@ -6,7 +6,7 @@ import { STATUS_TONES } from '../../../theme/tones';
 import { renderColumns } from './reportElements';
 import type { ReportTexts } from './reportTexts';
 
-const SKYLINE = markup`<svg width="220" height="150" viewBox="0 0 220 150" fill="none" stroke="currentColor" stroke-linecap="round">
+const BUILDINGS_SVG = markup`<svg width="220" height="150" viewBox="0 0 220 150" fill="none" stroke="currentColor" stroke-linecap="round">
   <g fill="currentColor" stroke="none">
     <rect x="14" y="66" width="56" height="80" rx="6" opacity="0.2"/>
     <rect x="76" y="6" width="78" height="140" rx="8" opacity="0.32"/>
@@ -48,7 +48,7 @@ export function renderCover(
       <b>${texts.formatNumber(counts[status])}</b>${texts.formatStatus(status)}</div>`,
   );
   return markup`<div class="cover">
-      <p class="brand">${t('common.appName')}</p>${SKYLINE}
+      <p class="brand">${t('common.appName')}</p>${BUILDINGS_SVG}
       <div class="heading">
         <p class="kind">${t('report.title')}</p>
         <h1>${survey.project.name}</h1>

@@ -8,8 +8,8 @@ import { useCameraPermission } from '../../../hooks/evidence/useCameraPermission
 import { MediaScreen } from './MediaScreen';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
-/** The viewfinder, or what keeps it from showing. */
-export function CameraStage(viewfinderProps: Omit<ViewfinderProps, 'onError'>) {
+/** Renders the viewfinder, or the permission or camera error that prevents it. */
+export function CameraStep(viewfinderProps: Omit<ViewfinderProps, 'onError'>) {
   const { title } = viewfinderProps;
   const { t } = useTranslation();
   const { permission, requestPermission, openSettings } = useCameraPermission();
