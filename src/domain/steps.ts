@@ -29,3 +29,11 @@ export function* scaleSteps<Result>(
   }
   return step.value;
 }
+
+/** Receives the completed fraction, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Resolves in a later macrotask, so that pending input events and renders run first. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

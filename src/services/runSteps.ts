@@ -1,9 +1,6 @@
-import type { Steps } from '../domain/steps';
+import { type ProgressListener, type Steps, yieldToEventLoop } from '../domain/steps';
 
 const MAX_BLOCKING_MS = 40;
-
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 /** Runs steps to completion, and returns to the event loop whenever its time budget is spent. */
 export async function runSteps<Result>(
@@ -15,7 +12,7 @@ export async function runSteps<Result>(
   while (!step.done) {
     if (performance.now() - startTime > MAX_BLOCKING_MS) {
       onProgress?.(step.value);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       startTime = performance.now();
     }
     step = steps.next();

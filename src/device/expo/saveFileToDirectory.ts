@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { yieldToEventLoop } from '../../domain/steps';
 import type { OutgoingFile } from '../documents';
 
 const CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
@@ -40,7 +41,7 @@ async function appendInChunks(source: File, destination: File): Promise<void> {
     while (chunk.length > 0) {
       destination.write(chunk, { append: true });
       // The writes are synchronous, so yield to keep the screen responsive.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       chunk = handle.readBytes(CHUNK_BYTE_COUNT);
     }
   } finally {

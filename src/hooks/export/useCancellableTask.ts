@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { CancelledError } from '../../domain/archive/archiveErrors';
-import { assertNotAborted, type TaskOptions } from '../../services/archive/progressTracker';
+import { assertNotAborted, type TaskOptions } from '../../services/progressTracker';
 
 export interface RunningTask {
   /** From 0 to 1. */

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExportScope } from '../../domain/exportScope';
 import type { ExportDelimiter } from '../../domain/settings';
-import type { TaskOptions } from '../../services/archive/progressTracker';
 import { exportAssets } from '../../services/export/exportAssets';
 import {
   createHandoverPackage,
   type PackageInput,
 } from '../../services/handover/createHandoverPackage';
 import { createReport, type HandoverFile } from '../../services/handover/createReport';
+import type { TaskOptions } from '../../services/progressTracker';
 import type { ServiceContext } from '../../services/serviceContext';
 import { showSnackbar } from '../../store/useSnackbarStore';
 import { useLanguage } from '../useFormatters';

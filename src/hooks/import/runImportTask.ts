@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../../services/runSteps';
+import type { ProgressListener } from '../../domain/steps';
 import { type ImportTask, useImportWizardStore } from '../../store/useImportWizardStore';
 
 /**

@@ -2,8 +2,8 @@ import type { OutgoingFile } from '../../device/documents';
 import type { FileStore } from '../../device/fileStore';
 import { ZIP_MIME_TYPE } from '../../domain/archive/zipFormat';
 import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
+import type { TaskOptions } from '../progressTracker';
 import type { StorageContext } from '../serviceContext';
-import type { TaskOptions } from './progressTracker';
 import { type ArchiveSource, writeZipArchive } from './writeZipArchive';
 
 export interface ExportArchive extends OutgoingFile {

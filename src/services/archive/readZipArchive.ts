@@ -8,8 +8,8 @@ import {
   parseLocalHeader,
 } from '../../domain/archive/parseZipRecords';
 import { RECORD_SIZES, type ZipEntry } from '../../domain/archive/zipFormat';
+import { createProgressTracker, type TaskOptions } from '../progressTracker';
 import { readChunks } from './fileStreams';
-import { createProgressTracker, type TaskOptions } from './progressTracker';
 
 /** Bounds what a corrupt length field can make the app allocate. */
 const MAX_IN_MEMORY_BYTE_COUNT = 128 * 1024 * 1024;

@@ -6,10 +6,10 @@ import {
   encodeLocalHeader,
 } from '../../domain/archive/encodeZipRecords';
 import type { ZipEntry } from '../../domain/archive/zipFormat';
+import { createProgressTracker, type ProgressTracker, type TaskOptions } from '../progressTracker';
 import type { StorageContext } from '../serviceContext';
 import { assertFreeSpace, sumByteCounts } from './assertFreeSpace';
 import { readChunks, readFromFile, writeToFile } from './fileStreams';
-import { createProgressTracker, type ProgressTracker, type TaskOptions } from './progressTracker';
 
 /**
  * A local header precedes its data and holds its checksum; the alternative, a data descriptor, is

@@ -21,13 +21,13 @@ import {
   findArchiveSource,
   type StagingDirectory,
 } from '../archive/createExportArchive';
+import type { ArchiveSource } from '../archive/writeZipArchive';
 import {
   createProgressTracker,
   createSubtaskOptions,
   type ProgressTracker,
   type TaskOptions,
-} from '../archive/progressTracker';
-import type { ArchiveSource } from '../archive/writeZipArchive';
+} from '../progressTracker';
 import type { DatabaseContext, ServiceContext, StorageContext } from '../serviceContext';
 
 const ROW_PROGRESS_SHARE = 0.1;

@@ -20,12 +20,8 @@ import type { Asset, Timestamp } from '../../domain/entities';
 import { assertFreeSpace, sumByteCounts } from '../archive/assertFreeSpace';
 import { getArchiveSource } from '../archive/createExportArchive';
 import { readFromFile } from '../archive/fileStreams';
-import {
-  createProgressTracker,
-  createSubtaskOptions,
-  type TaskOptions,
-} from '../archive/progressTracker';
 import { hasFirstEntry, readZipEntries, readZipEntry } from '../archive/readZipArchive';
+import { createProgressTracker, createSubtaskOptions, type TaskOptions } from '../progressTracker';
 import type { StorageContext } from '../serviceContext';
 
 /** A backup whose structure and rows are valid. Media checksums are verified while restoring. */

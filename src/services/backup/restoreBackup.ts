@@ -13,13 +13,9 @@ import {
 import { createMediaPaths } from '../../domain/storagePaths';
 import { assertFreeSpace } from '../archive/assertFreeSpace';
 import { readFromFile, writeToFile } from '../archive/fileStreams';
-import {
-  createProgressTracker,
-  createSubtaskOptions,
-  type TaskOptions,
-} from '../archive/progressTracker';
 import { streamZipEntry } from '../archive/readZipArchive';
 import { deleteMediaFiles } from '../evidence/deleteMediaFiles';
+import { createProgressTracker, createSubtaskOptions, type TaskOptions } from '../progressTracker';
 import type { StorageContext } from '../serviceContext';
 import type { InspectedBackup } from './inspectBackup';
 import { type PlannedProject, planRestore } from './planRestore';

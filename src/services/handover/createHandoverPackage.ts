@@ -15,13 +15,9 @@ import {
   getArchiveSource,
   type StagingDirectory,
 } from '../archive/createExportArchive';
-import {
-  createProgressTracker,
-  createSubtaskOptions,
-  type TaskOptions,
-} from '../archive/progressTracker';
 import type { ArchiveSource } from '../archive/writeZipArchive';
 import { createAssetsCsv } from '../export/exportAssets';
+import { createProgressTracker, createSubtaskOptions, type TaskOptions } from '../progressTracker';
 import {
   createHandoverBaseName,
   type HandoverFile,

@@ -7,11 +7,7 @@ import { formatPlainDate } from '../../domain/plainDate';
 import { listLocatedEvidence } from '../../domain/report/reportContent';
 import type { Language } from '../../domain/settings';
 import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
-import {
-  assertNotAborted,
-  createSubtaskOptions,
-  type TaskOptions,
-} from '../archive/progressTracker';
+import { assertNotAborted, createSubtaskOptions, type TaskOptions } from '../progressTracker';
 import { runSteps } from '../runSteps';
 import type { ServiceContext, StorageContext } from '../serviceContext';
 import { loadReportPhotos } from './loadReportPhotos';

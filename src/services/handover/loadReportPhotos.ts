@@ -1,7 +1,7 @@
 import type { FileStore } from '../../device/fileStore';
 import type { ImageAdapter, ResizeOptions } from '../../device/media';
 import { isDefect, type LocatedEvidence } from '../../domain/report/reportContent';
-import { createProgressTracker, type TaskOptions } from '../archive/progressTracker';
+import { createProgressTracker, type TaskOptions } from '../progressTracker';
 
 /** In base64 characters. The HTML is one string, which is copied on its way to the web view. */
 export const IMAGE_BUDGET = 10_000_000;

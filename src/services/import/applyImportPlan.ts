@@ -10,7 +10,8 @@ import { createImportRecords } from '../../domain/csv/createImportRecords';
 import { summarizeImport } from '../../domain/csv/importSummary';
 import type { ResolvedPlan } from '../../domain/csv/resolveConflicts';
 import { DomainError } from '../../domain/errors';
-import { type ProgressListener, runSteps } from '../runSteps';
+import type { ProgressListener } from '../../domain/steps';
+import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 

@@ -7,7 +7,8 @@ import { CONDITIONS } from '../../domain/entities';
 import { formatPlainDate } from '../../domain/plainDate';
 import en from '../../i18n/en/common';
 import nl from '../../i18n/nl/common';
-import { type ProgressListener, runSteps } from '../runSteps';
+import type { ProgressListener } from '../../domain/steps';
+import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 
 export interface PlanImportInput {

@@ -1,7 +1,8 @@
 import { findImportRunByHeaders } from '../../database/import-runs/importRunRepository';
 import { type ColumnMapping, matchColumns, restoreMapping } from '../../domain/csv/columnMapping';
 import { type CsvReading, type FormatChoice, readCsv } from '../../domain/csv/readCsv';
-import { type ProgressListener, runSteps } from '../runSteps';
+import type { ProgressListener } from '../../domain/steps';
+import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 import type { ImportFile } from './pickImportFile';
 

@@ -1,4 +1,5 @@
-import { CancelledError } from '../../domain/archive/archiveErrors';
+import { CancelledError } from '../domain/archive/archiveErrors';
+import { type ProgressListener, yieldToEventLoop } from '../domain/steps';
 
 /** Short enough for a responsive Cancel button; every yield costs about one frame. */
 const YIELD_INTERVAL_MS = 60;
@@ -6,8 +7,7 @@ const YIELD_INTERVAL_MS = 60;
 export interface TaskOptions {
   /** Aborting it makes the task reject with CancelledError. */
   signal?: AbortSignal;
-  /** fraction runs from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 export interface ProgressTracker {
@@ -34,7 +34,7 @@ export function createProgressTracker(
       finishedAmount += amount;
       if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
         onProgress?.(totalAmount === 0 ? 0 : Math.min(1, finishedAmount / totalAmount));
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         lastYieldTime = performance.now();
       }
       assertNotAborted(signal);
