@@ -1,3 +1,4 @@
+import { deleteMediaDirectory } from './deleteMediaDirectory';
 import { defineScene, type SceneDriver } from './scene';
 
 /** Matches a tile, whose label is its kind, category and caption. */
@@ -139,10 +140,7 @@ defineScene('room without evidence', 'demo', async (app) => {
 
 defineScene('missing files', 'demo', async (app) => {
   await app.openDashboard();
-  await app.page.evaluate(() => {
-    const { files } = window.preview.adapters;
-    return files.deleteDirectory(files.getDocumentUri('media'));
-  });
+  await deleteMediaDirectory(app.page);
   await app.tapText(app.t('rooms.title'));
   await app.tapText(/^Plant room/);
   await app.tapButton(app.t('evidence.seeAll'));

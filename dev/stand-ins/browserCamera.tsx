@@ -3,13 +3,8 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { CameraAdapter, CameraPermission, CameraPreviewProps } from '../../src/device/camera';
 import type { FileStore } from '../../src/device/fileStore';
 import { drawPhoto } from '../demo/drawPhoto';
-import {
-  createSvgUri,
-  encodeJpeg,
-  recordCanvas,
-  renderSvgToCanvas,
-  writeCacheFile,
-} from './canvasMedia';
+import { createSvgUri, encodeJpeg, recordCanvas, renderSvgToCanvas } from './canvasMedia';
+import { writeCacheFile } from './writeCacheFile';
 
 export type CameraState = CameraPermission | 'error';
 

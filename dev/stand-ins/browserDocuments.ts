@@ -1,7 +1,7 @@
 import type { DocumentAdapter, OutgoingFile } from '../../src/device/documents';
 import type { FileStore } from '../../src/device/fileStore';
 import { convertBlobToBytes, createBlob } from './browserFileStore';
-import { writeCacheFile } from './canvasMedia';
+import { writeCacheFile } from './writeCacheFile';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 

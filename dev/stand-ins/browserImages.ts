@@ -1,6 +1,7 @@
 import type { FileStore } from '../../src/device/fileStore';
 import type { ImageAdapter } from '../../src/device/media';
-import { drawToCanvas, encodeJpeg, loadImage, writeCacheFile } from './canvasMedia';
+import { drawToCanvas, encodeJpeg, loadImage } from './canvasMedia';
+import { writeCacheFile } from './writeCacheFile';
 
 function loadVideo(uri: string): Promise<HTMLVideoElement> {
   return new Promise((resolve, reject) => {

@@ -1,4 +1,3 @@
-import type { FileStore } from '../../src/device/fileStore';
 import { convertBlobToBytes } from './browserFileStore';
 
 const FRAMES_PER_SECOND = 10;
@@ -63,16 +62,4 @@ export async function recordCanvas(
   });
   clearInterval(frameInterval);
   return convertBlobToBytes(recording);
-}
-
-/** Writes content under a random name, as the Expo libraries do, and returns its URI. */
-export async function writeCacheFile(
-  files: FileStore,
-  directoryName: string,
-  extension: string,
-  content: Uint8Array | string,
-): Promise<string> {
-  const uri = files.getCacheUri(`${directoryName}/${crypto.randomUUID()}.${extension}`);
-  await files.writeFile(uri, content);
-  return uri;
 }

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Browser } from '@playwright/test';
 
 import type { FileStore } from '../../src/device/fileStore';
 import type { ResizeOptions } from '../../src/device/media';
+import { writeCacheFile } from './writeCacheFile';
 
 const ORIGINAL_SIZE: ResizeOptions = { maxLongEdge: Infinity, quality: 0.85 };
 
@@ -27,12 +26,6 @@ export async function createChromiumMedia(browser: Browser, files: FileStore) {
     return Buffer.from(await imagePage.evaluate(encodeJpeg, { url, ...options }), 'base64');
   }
 
-  async function writeCacheFile(relativePath: string, bytes: Uint8Array): Promise<string> {
-    const uri = files.getCacheUri(relativePath);
-    await files.writeFile(uri, bytes);
-    return uri;
-  }
-
   return {
     renderJpeg: (svg: string) =>
       convertToJpeg(`data:image/svg+xml,${encodeURIComponent(svg)}`, ORIGINAL_SIZE),
@@ -40,7 +33,7 @@ export async function createChromiumMedia(browser: Browser, files: FileStore) {
     resizeImage: async (sourceUri: string, options: ResizeOptions) => {
       const url = `data:image/jpeg;base64,${await files.readBase64(sourceUri)}`;
       const bytes = await convertToJpeg(url, options);
-      return writeCacheFile(`ImageManipulator/${randomUUID()}.jpg`, bytes);
+      return writeCacheFile(files, 'ImageManipulator', 'jpg', bytes);
     },
 
     printToPdf: async (html: string) => {
@@ -48,7 +41,7 @@ export async function createChromiumMedia(browser: Browser, files: FileStore) {
       await page.setContent(html);
       const bytes = await page.pdf({ preferCSSPageSize: true });
       await page.close();
-      return writeCacheFile(`Print/${randomUUID()}.pdf`, bytes);
+      return writeCacheFile(files, 'Print', 'pdf', bytes);
     },
   };
 }

@@ -25,3 +25,7 @@ export function createMediaPaths(evidenceId: string, kind: EvidenceKind): MediaP
     thumbPath: `${MEDIA_DIRECTORY}/${evidenceId}_thumb.jpg`,
   };
 }
+
+export function listMediaPaths(captures: MediaPaths[]): string[] {
+  return captures.flatMap(({ filePath, thumbPath }) => [filePath, thumbPath]);
+}

@@ -4,6 +4,7 @@ import { createMatchKey } from '../../domain/textKeys';
 import { type BatchListener, insertRows, updateRows } from '../bulkWrite';
 import type { Reader, Transaction } from '../database';
 import { JSON_LIST } from '../sqlFragments';
+import { selectAssetsInPages } from './assetPages';
 import {
   ASSET_COLUMNS,
   ASSET_DETAILS_MAPPING,
@@ -42,7 +43,7 @@ export async function findAssetByCode(
 
 /** Returns every asset of the building, sorted naturally by code. */
 export function listAssets(reader: Reader, buildingId: string): Promise<Asset[]> {
-  return selectAssets(reader, 'WHERE buildingId = ? ORDER BY sortKey', [buildingId]);
+  return selectAssetsInPages(reader, buildingId, ASSET_COLUMNS, parseAssetRow);
 }
 
 export function listAssetStatuses(

@@ -1,8 +1,7 @@
 import type { Building, Evidence, EvidenceLink } from '../../domain/entities';
 import type { ExportScope } from '../../domain/exportScope';
 import type { BuildingSurvey, Survey } from '../../domain/handover/survey';
-import { selectAssetsInPages } from '../assets/assetPages';
-import { ASSET_COLUMNS, parseAssetRow } from '../assets/assetTable';
+import { listAssets } from '../assets/assetRepository';
 import type { Reader } from '../database';
 import { EVIDENCE_COLUMNS } from '../evidence/evidenceTable';
 import { resolveScope } from '../export/resolveScope';
@@ -18,7 +17,7 @@ export async function getBuildingSurvey(
   return {
     building,
     rooms: await listRooms(reader, building.id),
-    assets: await selectAssetsInPages(reader, building.id, ASSET_COLUMNS, parseAssetRow),
+    assets: await listAssets(reader, building.id),
     evidence: await reader.getAll<Evidence>(
       `SELECT ${qualifyColumns('evidence', EVIDENCE_COLUMNS)} ${FROM_EVIDENCE}
       WHERE buildingId = ? ORDER BY rooms.sortKey, capturedAt, evidence.rowid`,

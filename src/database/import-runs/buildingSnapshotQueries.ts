@@ -1,7 +1,6 @@
 import type { BuildingSnapshot } from '../../domain/csv/importPlan';
 import { requireRecord } from '../../domain/errors';
-import { selectAssetsInPages } from '../assets/assetPages';
-import { ASSET_COLUMNS, parseAssetRow } from '../assets/assetTable';
+import { listAssets } from '../assets/assetRepository';
 import type { Reader } from '../database';
 import { listRooms } from '../rooms/roomRepository';
 import { listImportRuns } from './importRunRepository';
@@ -28,7 +27,7 @@ export async function getBuildingSnapshot(
   return {
     buildingId,
     fingerprint: await getBuildingFingerprint(reader, buildingId),
-    assets: await selectAssetsInPages(reader, buildingId, ASSET_COLUMNS, parseAssetRow),
+    assets: await listAssets(reader, buildingId),
     rooms: await listRooms(reader, buildingId),
     importRuns: await listImportRuns(reader, buildingId),
   };

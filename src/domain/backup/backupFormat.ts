@@ -1,12 +1,6 @@
-import type {
-  Evidence,
-  EvidenceDraft,
-  ImportRun,
-  MediaPaths,
-  Project,
-  Timestamp,
-} from '../entities';
+import type { Evidence, EvidenceDraft, ImportRun, Project, Timestamp } from '../entities';
 import type { BuildingSurvey } from '../handover/survey';
+import { listMediaPaths } from '../storagePaths';
 
 /** Increment it when an older app could not restore everything that this app writes. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -46,12 +40,7 @@ export function listCaptures(rows: BuildingRows): (Evidence | EvidenceDraft)[] {
   return [...rows.evidence, ...rows.drafts];
 }
 
-/** A media file has the same path in the archive as in the documents directory. */
-export function listMediaPaths(captures: MediaPaths[]): string[] {
-  return captures.flatMap(({ filePath, thumbPath }) => [filePath, thumbPath]);
-}
-
-/** Returns the paths of the media entries that belong to the building. */
+/** Returns the paths of the building's media entries, which equal those in the documents directory. */
 export function listStoredMediaPaths(building: BuildingBackup): string[] {
   const missingPaths = new Set(building.missingPaths);
   return listMediaPaths(listCaptures(building)).filter((path) => !missingPaths.has(path));

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../constants/limits';
+import { cacheResults } from '../cacheResults';
 import type { Evidence, EvidenceDraft } from '../entities';
 import { createMediaPaths } from '../storagePaths';
 import { createMatchKey } from '../textKeys';
@@ -11,12 +12,7 @@ export type CopySuffixFormatter = (copyNumber: number) => string;
 export type IdMapper = (id: string) => string;
 
 export function createIdMapper(createId: () => string): IdMapper {
-  const newIds = new Map<string, string>();
-  return (id) => {
-    const newId = newIds.get(id) ?? createId();
-    newIds.set(id, newId);
-    return newId;
-  };
+  return cacheResults(() => createId());
 }
 
 /** Returns name with the lowest unused copy suffix, shortened to fit the project name limit. */

@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 
+import { cacheResults } from '../cacheResults';
 import { ASSET_STATUSES, type PlainDate } from '../entities';
 import { getYear } from '../plainDate';
 import { createMatchKey } from '../textKeys';
@@ -40,19 +41,6 @@ export const REJECTABLE_FIELDS = [
 
 type RejectableField = (typeof REJECTABLE_FIELDS)[number];
 
-/** These columns repeat few distinct values, so each is parsed and validated once. */
-function cacheResults(parseCell: CellParser): CellParser {
-  const resultsByCell = new Map<string, ParsedCell>();
-  return (cell) => {
-    let result = resultsByCell.get(cell);
-    if (result === undefined) {
-      result = parseCell(cell);
-      resultsByCell.set(cell, result);
-    }
-    return result;
-  };
-}
-
 function validateValue(
   schema: Pick<ZodType<ParsedCell['value']>, 'safeParse'>,
   value: string | number,
@@ -68,7 +56,7 @@ function createTypedParser(
   parseText: (cell: string) => string | number | null,
 ): CellParser {
   // Unreadable text goes to the schema as it is, which rejects it with the field's own code.
-  return cacheResults((cell) =>
+  return cacheResults((cell: string) =>
     isNoValueMarker(cell)
       ? { value: null, rejection: null }
       : validateValue(schema, parseText(cell) ?? cell),
@@ -80,6 +68,7 @@ function parseStatus(cell: string): ParsedCell {
   return { value: status, rejection: status === null ? 'statusInvalid' : null };
 }
 
+/** These columns repeat few distinct values, so each value is parsed and validated once. */
 export function createCellParsers(
   { today, conditionLabels }: ParsingRules,
   dateOrder: DateOrder,
@@ -87,7 +76,7 @@ export function createCellParsers(
   const { shape } = createAssetSchema(today);
   const currentYear = getYear(today);
   return {
-    room: cacheResults((cell) => validateValue(roomSchema.shape.name, cell)),
+    room: cacheResults((cell: string) => validateValue(roomSchema.shape.name, cell)),
     installYear: createTypedParser(shape.installYear, (cell) => parseYear(cell, currentYear)),
     maintenanceIntervalMonths: createTypedParser(
       shape.maintenanceIntervalMonths,

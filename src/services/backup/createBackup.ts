@@ -10,11 +10,11 @@ import {
   countIncompleteCaptures,
   createBuildingEntryPath,
   listCaptures,
-  listMediaPaths,
   MANIFEST_PATH,
 } from '../../domain/backup/backupFormat';
 import type { Building } from '../../domain/entities';
 import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames';
+import { listMediaPaths } from '../../domain/storagePaths';
 import {
   createExportArchive,
   type ExportArchive,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppIcon } from '../../../components/common/AppIcon';
 import { AppText } from '../../../components/common/AppText';
+import { CheckboxIcon } from '../../../components/common/CheckboxIcon';
 import { Touchable } from '../../../components/common/Touchable';
 import type { Conflict } from '../../../domain/csv/importPlan';
 import { joinDetails } from '../../../i18n/formatters';
@@ -41,11 +41,7 @@ export function ConflictRow({ code, conflict }: ConflictRowProps) {
         <AppText {...getTextProps(!isAccepted)}>{siteText}</AppText>
         <AppText {...getTextProps(isAccepted)}>{fileText}</AppText>
       </View>
-      <AppIcon
-        name={isAccepted ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={28}
-        color={isAccepted ? 'primary' : 'inputOutline'}
-      />
+      <CheckboxIcon isChecked={isAccepted} size={28} />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { cacheResults } from '../../../domain/cacheResults';
 import type { AssetStatus, Building, Condition, PlainDate, Room } from '../../../domain/entities';
 import type { Survey } from '../../../domain/handover/survey';
 import { calculateMonthsOverdue } from '../../../domain/maintenance';
@@ -6,16 +7,7 @@ import { createI18n } from '../../../i18n/createI18n';
 import { createFormatters } from '../../../i18n/formatters';
 import { formatCondition, formatRoom } from '../../../i18n/labels';
 
-function memoize<Key>(createText: (key: Key) => string): (key: Key) => string {
-  const texts = new Map<Key, string>();
-  return (key) => {
-    const text = texts.get(key) ?? createText(key);
-    texts.set(key, text);
-    return text;
-  };
-}
-
-/** Translating and formatting are slow without a JIT, so every text used per row is memoized. */
+/** Translating and formatting are slow without a JIT, so every text used per row is cached. */
 export function createReportTexts(survey: Survey, language: Language, today: PlainDate) {
   const { t } = createI18n(language);
   const formatters = createFormatters(language);
@@ -26,14 +18,14 @@ export function createReportTexts(survey: Survey, language: Language, today: Pla
     t,
     hasSeveralBuildings,
     serialNumberLabel: t('report.serialNumber'),
-    formatDate: memoize(formatters.formatDate),
-    formatStatus: memoize((status: AssetStatus) => t(`status.${status}`)),
-    formatCondition: memoize((condition: Condition) => formatCondition(t, condition)),
-    formatOverdueTime: memoize((dueDate: PlainDate) => {
+    formatDate: cacheResults(formatters.formatDate),
+    formatStatus: cacheResults((status: AssetStatus) => t(`status.${status}`)),
+    formatCondition: cacheResults((condition: Condition) => formatCondition(t, condition)),
+    formatOverdueTime: cacheResults((dueDate: PlainDate) => {
       const count = calculateMonthsOverdue(dueDate, today);
       return count === 0 ? t('report.underOneMonth') : t('report.monthCount', { count });
     }),
-    formatRoom: memoize((room: Room | null) =>
+    formatRoom: cacheResults((room: Room | null) =>
       room === null ? t('common.noRoom') : formatRoom(t, room),
     ),
     /** Null when the report covers one building, which the cover names. */
