@@ -28,10 +28,10 @@ function createSceneDriver(page: Page, locale: string, variantName: string) {
     t,
     openDashboard,
     /** Requires the query `demo` or `demo=long`. */
-    openRoom: async (name: RegExp = /^Plant room/) => {
+    openRoom: async () => {
       await openDashboard();
       await actions.tapText(t('rooms.title'));
-      await actions.tapText(name);
+      await actions.tapText(/^Plant room/);
     },
     setFault: (fault: PreviewFault | null) => setPreviewFault(page, fault),
     /** Writes dev/screenshots/<variant>/<name>.png. */

@@ -27,9 +27,3 @@ export function areDetailsEqual(first: EvidenceDetails, second: EvidenceDetails)
     second.assets.every((asset) => firstAssetIds.has(asset.id))
   );
 }
-
-/** Returns `m:ss`, and at least `0:01`. */
-export function formatDuration(durationSec: number): string {
-  const seconds = Math.max(1, Math.round(durationSec));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}

@@ -40,3 +40,9 @@ export type Formatters = ReturnType<typeof createFormatters>;
 export function joinDetails(parts: (string | number | null | undefined | false)[]): string {
   return parts.filter((part) => typeof part === 'number' || Boolean(part)).join(' · ');
 }
+
+/** Returns `m:ss`, and at least `0:01`. */
+export function formatDuration(durationSec: number): string {
+  const seconds = Math.max(1, Math.round(durationSec));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
-import type { ColorName } from '../../theme/colors';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/dimensions';
 import type { IconName } from '../../theme/icons';
 import { layoutStyles } from '../../theme/layoutStyles';
-import { createThemedStyles, useColors } from '../../theme/themedStyles';
+import { createThemedStyles } from '../../theme/themedStyles';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -21,8 +20,6 @@ export interface PickerFieldProps {
   isLabelHidden?: boolean;
   /** Shows valueText in the placeholder colour. */
   isMuted?: boolean;
-  /** The colour behind the field, which the floating label uses to interrupt the outline. */
-  surfaceColor?: ColorName;
 }
 
 /** Looks like a TextField and opens a picker. */
@@ -34,10 +31,8 @@ export function PickerField({
   errorText,
   isLabelHidden = false,
   isMuted = valueText === null,
-  surfaceColor = 'background',
 }: PickerFieldProps) {
   const styles = useStyles();
-  const colors = useColors();
 
   return (
     <View style={!isLabelHidden && styles.labelSpace}>
@@ -61,7 +56,7 @@ export function PickerField({
             variant="caption"
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={[styles.label, { backgroundColor: colors[surfaceColor] }]}
+            style={styles.label}
           >
             {label}
           </AppText>
@@ -87,5 +82,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
   },
   invalid: { borderColor: colors.error, borderWidth: 2 },
-  label: { position: 'absolute', top: -9, left: 10, paddingHorizontal: SPACING.xs },
+  label: {
+    // Interrupts the outline behind the floating label.
+    backgroundColor: colors.background,
+    position: 'absolute',
+    top: -9,
+    left: 10,
+    paddingHorizontal: SPACING.xs,
+  },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Evidence } from '../../domain/entities';
-import { formatDuration } from '../../domain/evidenceDetails';
+import { formatDuration } from '../../i18n/formatters';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../theme/dimensions';
 import { OVERLAY_COLORS } from '../../theme/overlayColors';
 import { createThemedStyles } from '../../theme/themedStyles';

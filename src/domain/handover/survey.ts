@@ -1,4 +1,5 @@
 import type { Asset, Building, Evidence, EvidenceLink, Project, Room } from '../entities';
+import { groupItems } from '../groupItems';
 
 /** A building with what was recorded in it. */
 export interface BuildingSurvey {
@@ -25,18 +26,6 @@ export interface EvidenceContext {
   evidence: Evidence;
   room: Room;
   assets: Asset[];
-}
-
-/** Groups items by key; groups and items keep the order of first appearance. */
-export function groupItems<Item, Key>(items: Item[], getKey: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 export function listEvidenceContexts(survey: BuildingSurvey): EvidenceContext[] {

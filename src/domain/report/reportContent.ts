@@ -1,8 +1,8 @@
 import type { Asset, Building, Condition, PlainDate, Room } from '../entities';
+import { groupItems } from '../groupItems';
 import {
   type BuildingSurvey,
   type EvidenceContext,
-  groupItems,
   listEvidenceContexts,
 } from '../handover/survey';
 import { calculateNextDueDate, getMaintenanceGroup } from '../maintenance';

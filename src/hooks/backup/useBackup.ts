@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listProjectSummaries } from '../../database/projects/projectRepository';
-import { type Backup, createBackup, markBackupStored } from '../../services/backup/createBackup';
+import { type Backup, createBackup } from '../../services/backup/createBackup';
+import { markBackupStored } from '../../services/backup/markBackupStored';
 import { useCancellableTask } from '../export/useCancellableTask';
 import { useTaskErrorSnackbar } from '../export/useTaskErrorSnackbar';
 import { useDatabaseQuery } from '../useDatabaseQuery';

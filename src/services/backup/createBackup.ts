@@ -2,7 +2,6 @@ import { getBuildingRows, listProjects } from '../../database/backup/backupRepos
 import { listBuildings } from '../../database/buildings/buildingRepository';
 import type { Reader } from '../../database/database';
 import { getProject } from '../../database/projects/projectRepository';
-import { updateSettings } from '../../database/settings/settingsRepository';
 import {
   BACKUP_FORMAT_VERSION,
   type BackupManifest,
@@ -28,7 +27,7 @@ import {
   type ProgressTracker,
   type TaskOptions,
 } from '../progressTracker';
-import type { DatabaseContext, ServiceContext, StorageContext } from '../serviceContext';
+import type { ServiceContext, StorageContext } from '../serviceContext';
 
 const ROW_PROGRESS_SHARE = 0.1;
 
@@ -113,11 +112,4 @@ export async function createBackup(
   const writeOptions = createSubtaskOptions(options, ROW_PROGRESS_SHARE, 1);
   const archive = await createExportArchive(context, name, collectSources, writeOptions);
   return { ...archive, missingFileCount };
-}
-
-/** Call it only when a backup is known to be stored outside the app, whose cache is temporary. */
-export function markBackupStored({ database, getNow }: DatabaseContext): Promise<void> {
-  return database.write((transaction) =>
-    updateSettings(transaction, { lastBackupAt: getNow().toISOString() }),
-  );
 }

@@ -7,10 +7,9 @@ import { Notice } from '../../../components/common/Notice';
 import { Tag } from '../../../components/common/Tag';
 import type { EvidenceWithLinks } from '../../../database/evidence/evidenceQueries';
 import { hasErrorCode } from '../../../domain/errors';
-import { formatDuration } from '../../../domain/evidenceDetails';
 import type { QueryState } from '../../../hooks/useDatabaseQuery';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinDetails } from '../../../i18n/formatters';
+import { formatDuration, joinDetails } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 
