@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { takeAndKeepPhoto } from '../support/cameraActions';
 import { createSurveyedRoom } from '../support/createSurveyedRoom';
-import { takeAndKeepPhoto } from '../support/evidenceActions';
 import { renderAsset, renderDashboard, renderRoom } from '../support/renderApp';
 import { pressButton, pressInDialog, pressText } from '../support/userActions';
 

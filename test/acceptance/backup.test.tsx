@@ -1,16 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createBackupBytes, createSurveyedProject, getStoredData } from '../support/backupData';
+import { createSurveyedProject } from '../support/createSurveyedProject';
 import { createTestContext, type TestContext } from '../support/createTestContext';
-import { renderApp } from '../support/renderApp';
+import { getStoredData } from '../support/getStoredData';
+import { renderApp, renderSettingsItem } from '../support/renderApp';
 import { seedProject } from '../support/seedData';
 import { pressButton, pressInDialog, pressText } from '../support/userActions';
-
-async function renderSettingsItem(context: TestContext, title: string) {
-  await renderApp(context);
-  await pressButton('Settings');
-  await pressText(title);
-}
+import { createBackupBytes } from '../support/zipArchives';
 
 async function renderCreatedBackup() {
   const { context } = await createSurveyedProject();

@@ -3,7 +3,8 @@ import { Linking, Platform } from 'react-native';
 
 import { expoCamera } from '../../src/device/expo/expoCamera';
 import { cameraMockState, resetCameraMock } from '../fakes/expoCameraMock';
-import { createRoomsWithAssets, pressShutter } from '../support/evidenceActions';
+import { pressShutter } from '../support/cameraActions';
+import { createRoomsWithAssets } from '../support/createRoomsWithAssets';
 import { renderRoom } from '../support/renderApp';
 import { emitAppState, pressAndroidBack } from '../support/systemEvents';
 import { pressButton, pressRole } from '../support/userActions';

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createRoomsWithAssets, seedDraft, takeAndKeepPhoto } from '../support/evidenceActions';
+import { takeAndKeepPhoto } from '../support/cameraActions';
+import { createRoomsWithAssets } from '../support/createRoomsWithAssets';
 import { renderApp, renderAsset } from '../support/renderApp';
+import { seedDraft } from '../support/seedData';
 import { pressButton, pressInDialog } from '../support/userActions';
 
 it('saves a capture that was kept before a crash, linked to its asset', async () => {

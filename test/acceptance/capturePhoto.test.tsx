@@ -1,11 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createRoomsWithAssets,
-  pressShutter,
-  rejectStatements,
-  takeAndKeepPhoto,
-} from '../support/evidenceActions';
+import { pressShutter, takeAndKeepPhoto } from '../support/cameraActions';
+import { createRoomsWithAssets } from '../support/createRoomsWithAssets';
+import { rejectStatements } from '../support/rejectStatements';
 import { renderAsset, renderRoom } from '../support/renderApp';
 import { getAssetByCode, seedAssets } from '../support/seedData';
 import { pressAndroidBack } from '../support/systemEvents';

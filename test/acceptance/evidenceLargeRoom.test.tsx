@@ -1,30 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import type { SqliteAdapter } from '../../src/device/sqlite';
 import { createTestBuilding } from '../support/createTestContext';
+import { interceptOperations } from '../support/interceptOperations';
 import { renderDashboard } from '../support/renderApp';
 import { seedAssets, seedEvidence, seedRoom } from '../support/seedData';
 import { pressButton, pressText } from '../support/userActions';
 
 const LARGE_ROOM = { assetCount: 500, photoCount: 300 };
 
-function recordReads(sqlite: SqliteAdapter, statements: string[]): SqliteAdapter {
-  return {
-    ...sqlite,
-    async openConnection() {
-      const connection = await sqlite.openConnection();
-      return {
-        ...connection,
-        getAll(sql, parameters) {
-          statements.push(sql);
-          return connection.getAll(sql, parameters);
-        },
-      };
-    },
-  };
-}
-
-/** Opens a room in which each photo is linked, and returns the reads since its row was tapped. */
+/** Opens a room in which each photo is linked, and returns a counter of the reads since then. */
 async function renderRoomOfSize({ assetCount, photoCount }: typeof LARGE_ROOM) {
   const { context, buildingId } = await createTestBuilding();
   const roomId = await seedRoom(context, buildingId, 'Plant room');
@@ -32,16 +16,16 @@ async function renderRoomOfSize({ assetCount, photoCount }: typeof LARGE_ROOM) {
   for (const asset of assets.slice(0, photoCount)) {
     await seedEvidence(context, roomId, { assetIds: [asset.id] });
   }
-  const statements: string[] = [];
-  await renderDashboard({ ...context, sqlite: recordReads(context.sqlite, statements) });
+  const { adapters, recordOperationNames } = interceptOperations(context);
+  await renderDashboard(adapters);
   await pressText('Rooms');
   await screen.findByText(`${assetCount} assets`);
 
-  statements.length = 0;
+  const operationNames = recordOperationNames();
   await pressText('Plant room');
   await screen.findByText(`Evidence · ${photoCount}`);
   await screen.findByText('A-1');
-  return statements;
+  return () => operationNames.filter((name) => name.startsWith('getAll')).length;
 }
 
 async function openGallery() {
@@ -67,10 +51,10 @@ it('mounts only the visible thumbnails in the gallery', async () => {
 
 it('reads a room and its gallery in as many statements as one of half the size', async () => {
   async function countStatements(size: typeof LARGE_ROOM) {
-    const statements = await renderRoomOfSize(size);
+    const getReadCount = await renderRoomOfSize(size);
     await openGallery();
     screen.unmount();
-    return statements.length;
+    return getReadCount();
   }
 
   const expectedCount = await countStatements({ assetCount: 250, photoCount: 150 });

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRoomsWithAssets } from '../support/evidenceActions';
+import { createRoomsWithAssets } from '../support/createRoomsWithAssets';
 import { renderAsset } from '../support/renderApp';
 import { seedEvidence } from '../support/seedData';
-import { pressButton, pressInDialog, pressRole, pressText } from '../support/userActions';
+import {
+  pressButton,
+  pressInDialog,
+  pressMenuItem,
+  pressRole,
+  pressText,
+} from '../support/userActions';
 
 it("check 12: a deleted asset's photos remain in the room, unlinked", async () => {
   const { context, roomId, pump, listEvidence } = await createRoomsWithAssets();
@@ -11,8 +17,7 @@ it("check 12: a deleted asset's photos remain in the room, unlinked", async () =
   await seedEvidence(context, roomId, { assetIds: [pump.id] });
   await renderAsset(context, 'P-1');
 
-  await pressButton('More actions');
-  await pressInDialog('Delete asset');
+  await pressMenuItem('Delete asset');
   await pressInDialog('Delete');
   await screen.findByText('P-1 deleted');
   await pressButton('Back');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Dimensions } from 'react-native';
 
-import { createRoomsWithAssets } from '../support/evidenceActions';
+import { createRoomsWithAssets } from '../support/createRoomsWithAssets';
 import { renderRoom } from '../support/renderApp';
 import { seedEvidence } from '../support/seedData';
 import { pressAndroidBack } from '../support/systemEvents';

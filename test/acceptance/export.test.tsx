@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/database/settings/settingsRepository';
-import { unzipBytes } from '../support/backupData';
 import { createTestBuilding, type TestContext } from '../support/createTestContext';
 import { renderDashboard } from '../support/renderApp';
 import { seedAssets, seedBuilding, seedEvidence, seedRoom } from '../support/seedData';
 import { pressButton, pressInDialog, pressRole, pressText } from '../support/userActions';
+import { unzipBytes } from '../support/zipArchives';
 
 const ONE_ASSET = { assets: [{ code: 'P-1' }] };
 

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { listAssets } from '../../src/database/assets/assetRepository';
 import { setAssetStatus } from '../../src/services/assets/setAssetStatus';
@@ -7,6 +6,7 @@ import { createTestBuilding, type TestContext } from '../support/createTestConte
 import { importCsvText } from '../support/importCsv';
 import { renderDashboard } from '../support/renderApp';
 import { getAssetByCode } from '../support/seedData';
+import { pressAndroidBack } from '../support/systemEvents';
 import {
   chooseOption,
   pressButton,
@@ -49,18 +49,6 @@ async function renderReviewStep(context: TestContext, text: string) {
 function listStoredAssets({ database }: TestContext, buildingId: string) {
   return database.read((reader) => listAssets(reader, buildingId));
 }
-
-/** Call before rendering. The returned function presses Android's back button. */
-function captureBackButton() {
-  const listeners: (() => unknown)[] = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.unshift(listener);
-    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
-  });
-  return () => act(async () => void listeners.some((listener) => listener()));
-}
-
-afterEach(() => jest.restoreAllMocks());
 
 it('check 2: matches the headers, skips the row without a code and adds 11 open assets', async () => {
   const { context, buildingId } = await createTestBuilding();
@@ -249,17 +237,15 @@ describe('review step', () => {
 
 describe('navigation', () => {
   it('goes one step back on Android Back', async () => {
-    const pressBack = captureBackButton();
     const { context } = await createTestBuilding();
     await renderReviewStep(context, ONE_ROW);
 
-    await pressBack();
+    await pressAndroidBack();
 
     expect(await screen.findByText('2 of 2 columns matched')).toBeOnTheScreen();
   });
 
   it('ignores Android Back while writing', async () => {
-    const pressBack = captureBackButton();
     const { context } = await createTestBuilding();
     const { openConnection } = context.sqlite;
     let pendingWrite = Promise.resolve();
@@ -272,7 +258,7 @@ describe('navigation', () => {
     pendingWrite = new Promise((resolve) => (resumeWrite = resolve));
     await pressButton('Import 1 asset');
 
-    await pressBack();
+    await pressAndroidBack();
 
     expect(screen.getByText('Saving the assets')).toBeOnTheScreen();
     await act(async () => resumeWrite());

@@ -3,7 +3,13 @@ import { screen, within } from '@testing-library/react-native';
 import { createSurveyedRoom } from '../support/createSurveyedRoom';
 import { renderDashboard, renderRoom } from '../support/renderApp';
 import { getAssetByCode, seedAssets, seedEvidence, seedRoom } from '../support/seedData';
-import { pressButton, pressInDialog, pressText, typeText } from '../support/userActions';
+import {
+  pressButton,
+  pressInDialog,
+  pressMenuItem,
+  pressText,
+  typeText,
+} from '../support/userActions';
 
 /** Adds the room `Roof`, which holds the open asset F-1. */
 async function createTwoRooms() {
@@ -20,11 +26,6 @@ async function renderPlantRoom() {
   const survey = await createTwoRooms();
   await renderRoom(survey.context, 'Plant room');
   return survey;
-}
-
-async function pressMenuItem(label) {
-  await pressButton('More actions');
-  await pressInDialog(label);
 }
 
 it('gives haptic feedback for a confirmed status', async () => {

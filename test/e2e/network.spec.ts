@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openPreview } from '../../dev/browser/openPreview';
 import { createPreviewActions } from '../../dev/browser/previewActions';
 import { DEV_SERVER_URL } from '../../dev/browser/previewUrl';
-import { createBuilding, exportFile, importList, takePhoto } from './support/userFlows';
+import { createBuilding, exportFile, importList, savePhoto } from './support/userFlows';
 
 /** The preview page, the bundles, their assets, and the files of the browser's FileStore. */
 const OWN_PATH_PATTERN =
@@ -33,7 +33,7 @@ test('the app requests nothing but its own bundle and assets', async ({ context,
     'code;name;room;notes\nP-1;Pump;Roof;<img src=http://localhost:8081/pixel>\n',
   );
   await app.tapText('Start in Roof');
-  await takePhoto(app);
+  await savePhoto(app);
   await app.tapButton('Back');
   await exportFile(app, 'Handover package (ZIP)');
   await app.tapText('Maintenance overview');

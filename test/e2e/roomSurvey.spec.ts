@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { openPreview } from '../../dev/browser/openPreview';
 import { createPreviewActions } from '../../dev/browser/previewActions';
+import { takeAndKeepPhoto } from './support/userFlows';
 
 async function openPlantRoom(page: Page) {
   const app = createPreviewActions(page);
@@ -20,12 +21,10 @@ test('a surveyed room has its statuses and photos after a reload', async ({ page
   await app.tapButton('Found: BLR-02');
   await app.tapText('EXP-01');
   await app.tapButton('Photo');
-  await app.tapButton('Take photo');
-  await app.tapButton('Keep');
+  await takeAndKeepPhoto(app);
   await app.typeText('Caption', 'Plate on the back');
   await app.tapButton('Save and take another');
-  await app.tapButton('Take photo');
-  await app.tapButton('Keep');
+  await takeAndKeepPhoto(app);
   await app.tapButton('Category');
   await app.tapText('Defect');
   await app.typeText('Caption', 'Rust at the base');

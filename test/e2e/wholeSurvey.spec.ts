@@ -8,7 +8,7 @@ import {
   exportRows,
   importList,
   openBuilding,
-  takePhoto,
+  savePhoto,
 } from './support/userFlows';
 
 const ASSET_COUNT = 100;
@@ -32,7 +32,7 @@ async function surveyRoom(app, roomNumber: number) {
   await app.waitForText(/^1\d selected$/);
   await app.tapText(`A-${roomNumber}`);
   await app.tapButton('Found');
-  await takePhoto(app);
+  await savePhoto(app);
 }
 
 async function moveAndAddAssets(app) {

@@ -5,8 +5,8 @@ import { deleteEvidence } from '../../src/services/evidence/deleteEvidence';
 import { deleteProject } from '../../src/services/projects/deleteProject';
 import { renderApp, renderAsset, renderDashboard, renderRoom } from '../support/renderApp';
 import { BUILDING_NAME, PROJECT_NAME, seedEvidence } from '../support/seedData';
-import { pressButton, pressText } from '../support/userActions';
-import { createScreenSurvey, findButton } from './support/screenFaults';
+import { findButton, pressButton, pressText } from '../support/userActions';
+import { createScreenSurvey } from './support/screenFaults';
 import { PHOTO_TILE, renderProject } from './support/screenWrites';
 
 // A delete through the test's context does not refresh the app, so the stale control stays visible.

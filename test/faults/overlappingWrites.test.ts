@@ -1,9 +1,9 @@
 import { hasErrorCode } from '../../src/domain/errors';
 import { setAssetStatus } from '../../src/services/assets/setAssetStatus';
 import { importCsvText } from '../support/importCsv';
+import { interceptOperations } from '../support/interceptOperations';
 import { getAssetByCode } from '../support/seedData';
 import { runWithoutFault, startSession } from './support/faultTrials';
-import { interceptOperations } from './support/interceptOperations';
 import { seedSurvey } from './support/seedSurvey';
 
 function renamePump(context, buildingId: string) {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import * as openDatabaseModule from '../../src/database/openDatabase';
 import { importCsvText } from '../support/importCsv';
+import { failOperation } from '../support/interceptOperations';
 import { renderRoom } from '../support/renderApp';
 import { getAssetByCode } from '../support/seedData';
 import { pressButton } from '../support/userActions';
-import { failOperation } from './support/interceptOperations';
 import { COMMIT, createScreenSurvey } from './support/screenFaults';
 
 const openDatabase = jest.spyOn(openDatabaseModule, 'openDatabase');

@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import type { DeviceAdapters } from '../../src/device/adapters';
 import { BUILDING_NAME, PROJECT_NAME } from './seedData';
-import { pressText } from './userActions';
+import { pressButton, pressText } from './userActions';
 
 /**
  * Renders the whole app and waits for the home screen. The app shares the context's data, so
@@ -34,4 +34,10 @@ export async function renderRoom(context: DeviceAdapters, roomName: string) {
   await pressText('Rooms');
   await pressText(roomName);
   await screen.findByText(/^Assets · /);
+}
+
+export async function renderSettingsItem(context: DeviceAdapters, title: string) {
+  await renderApp(context);
+  await pressButton('Settings');
+  await pressText(title);
 }

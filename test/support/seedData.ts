@@ -1,13 +1,19 @@
 import { insertAssets, findAssetByCode } from '../../src/database/assets/assetRepository';
 import { insertEvidence, insertEvidenceLinks } from '../../src/database/evidence/evidenceTable';
 import { createEmptyAsset } from '../../src/domain/assetEdits';
-import type { Asset, Evidence } from '../../src/domain/entities';
+import type { Asset, Evidence, EvidenceDraft, EvidenceKind } from '../../src/domain/entities';
+import type { TemporaryCapture } from '../../src/domain/evidenceDetails';
 import { createStatusConfirmation } from '../../src/domain/status';
 import { createMediaPaths } from '../../src/domain/storagePaths';
 import { saveBuilding } from '../../src/services/buildings/saveBuilding';
+import { createDraft } from '../../src/services/evidence/createDraft';
 import { saveProject } from '../../src/services/projects/saveProject';
 import { saveRoom } from '../../src/services/rooms/saveRoom';
-import type { DatabaseContext, StorageContext } from '../../src/services/serviceContext';
+import type {
+  DatabaseContext,
+  ServiceContext,
+  StorageContext,
+} from '../../src/services/serviceContext';
 
 export const PROJECT_NAME = 'Harbour campus';
 export const BUILDING_NAME = 'Main building';
@@ -81,4 +87,24 @@ export async function seedEvidence(
 
 export function getAssetByCode(context: DatabaseContext, buildingId: string, code: string) {
   return context.database.read((reader) => findAssetByCode(reader, buildingId, code));
+}
+
+/** Writes the temporary file that the camera would. */
+export async function seedCapture(
+  { files, createId, getNow }: StorageContext,
+  kind: EvidenceKind = 'photo',
+): Promise<TemporaryCapture> {
+  const uri = files.getCacheUri(`Camera/${createId()}`);
+  await files.writeFile(uri, `captured ${kind}`);
+  const durationSec = kind === 'video' ? 5 : null;
+  return { kind, uri, durationSec, capturedAt: getNow().toISOString() };
+}
+
+/** Writes a capture to the camera's cache directory and keeps it as a draft. */
+export async function seedDraft(
+  context: ServiceContext,
+  roomId: string,
+  { kind = 'photo', assetId = null }: Partial<Pick<EvidenceDraft, 'kind' | 'assetId'>> = {},
+) {
+  return createDraft(context, { roomId, assetId, capture: await seedCapture(context, kind) });
 }

@@ -9,6 +9,14 @@ async function pressElement(element: Element) {
   });
 }
 
+export function findButton(name: Name) {
+  return screen.findByRole('button', { name, disabled: false });
+}
+
+export function findInDialog(text: Name) {
+  return waitFor(() => within(screen.getByTestId('dialog')).getByText(text));
+}
+
 export async function pressText(text: Name) {
   await pressElement(await screen.findByText(text));
 }
@@ -22,7 +30,12 @@ export async function pressRole(role: string, name: Name) {
 }
 
 export async function pressInDialog(text: Name) {
-  await pressElement(await waitFor(() => within(screen.getByTestId('dialog')).getByText(text)));
+  await pressElement(await findInDialog(text));
+}
+
+export async function pressMenuItem(label: string) {
+  await pressButton('More actions');
+  await pressInDialog(label);
 }
 
 /** Replaces the text of the input with the given accessibility label. */

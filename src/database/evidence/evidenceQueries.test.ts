@@ -1,4 +1,4 @@
-import { createRoomsWithAssets } from '../../../test/support/evidenceActions';
+import { createRoomsWithAssets } from '../../../test/support/createRoomsWithAssets';
 import { seedBuilding, seedEvidence, seedProject, seedRoom } from '../../../test/support/seedData';
 import type { EvidenceFilter } from '../../domain/evidenceFilter';
 import { getEvidencePage } from './evidenceQueries';

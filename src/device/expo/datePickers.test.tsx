@@ -1,9 +1,8 @@
-import { runInThisContext } from 'node:vm';
-
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { restoreTimeZone, setTimeZone } from '../../../test/support/timeZone';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 
@@ -12,10 +11,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-
-// Jest gives each test file a copy of process.env, and only the original sets the time zone.
-const hostEnvironment: NodeJS.ProcessEnv = runInThisContext('process.env');
-const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 function createProps(value: string | null = '2024-01-15') {
   return {
@@ -46,7 +41,7 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.useRealTimers();
-  hostEnvironment.TZ = originalTimeZone;
+  restoreTimeZone();
 });
 
 // In each zone, the instant is on 10 March locally and on another day in UTC.
@@ -55,7 +50,7 @@ describe.each([
   ['America/Los_Angeles', '2024-03-11T06:30:00Z'],
 ])('in %s', (timeZone, instant) => {
   beforeEach(() => {
-    hostEnvironment.TZ = timeZone;
+    setTimeZone(timeZone);
   });
 
   it('the Android picker opens on the stored day', () => {

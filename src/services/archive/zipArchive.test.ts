@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { unzipBytes, ZIP_SIGNATURES, zipContents } from '../../../test/support/backupData';
+import { unzipBytes, ZIP_SIGNATURES, zipContents } from '../../../test/support/zipArchives';
 
 it.each([
   ['an empty file', Buffer.alloc(0)],

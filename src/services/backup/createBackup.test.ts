@@ -1,5 +1,6 @@
-import { createSurveyedProject, unzipBytes } from '../../../test/support/backupData';
+import { createSurveyedProject } from '../../../test/support/createSurveyedProject';
 import { seedProject } from '../../../test/support/seedData';
+import { unzipBytes } from '../../../test/support/zipArchives';
 import { CancelledError, InsufficientSpaceError } from '../../domain/archive/archiveErrors';
 import { createBackup } from './createBackup';
 

@@ -1,10 +1,6 @@
-import {
-  createBackupBytes,
-  createSurveyedProject,
-  unzipBytes,
-  zipContents,
-} from '../../../test/support/backupData';
 import { createMemoryFileStore } from '../../../test/fakes/memoryFileStore';
+import { createSurveyedProject } from '../../../test/support/createSurveyedProject';
+import { createBackupBytes, unzipBytes, zipContents } from '../../../test/support/zipArchives';
 import { InsufficientSpaceError } from '../../domain/archive/archiveErrors';
 import { inspectBackup } from './inspectBackup';
 

@@ -1,13 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  createBackupBytes,
-  createSurveyedProject,
-  getStoredData,
-  ZIP_SIGNATURES,
-} from '../../../test/support/backupData';
+import { createSurveyedProject } from '../../../test/support/createSurveyedProject';
 import { createTestContext, type TestContext } from '../../../test/support/createTestContext';
+import { getStoredData } from '../../../test/support/getStoredData';
+import { createBackupBytes, ZIP_SIGNATURES } from '../../../test/support/zipArchives';
 import { CancelledError } from '../../domain/archive/archiveErrors';
 import { beginErase, finishPendingErase } from '../app/eraseAllData';
 import { deleteProject } from '../projects/deleteProject';

@@ -1,8 +1,6 @@
-import {
-  createRoomsWithAssets,
-  rejectStatements,
-  seedDraft,
-} from '../../../test/support/evidenceActions';
+import { createRoomsWithAssets } from '../../../test/support/createRoomsWithAssets';
+import { rejectStatements } from '../../../test/support/rejectStatements';
+import { seedDraft } from '../../../test/support/seedData';
 import { discardDraft } from './discardDraft';
 
 it.each([

@@ -1,9 +1,6 @@
-import {
-  createRoomsWithAssets,
-  rejectStatements,
-  seedDraft,
-} from '../../../test/support/evidenceActions';
-import { seedEvidence } from '../../../test/support/seedData';
+import { createRoomsWithAssets } from '../../../test/support/createRoomsWithAssets';
+import { rejectStatements } from '../../../test/support/rejectStatements';
+import { seedDraft, seedEvidence } from '../../../test/support/seedData';
 import { deleteRoom } from '../rooms/deleteRoom';
 import { deleteEvidence } from './deleteEvidence';
 

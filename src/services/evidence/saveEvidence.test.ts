@@ -1,8 +1,6 @@
-import {
-  createRoomsWithAssets,
-  rejectStatements,
-  seedDraft,
-} from '../../../test/support/evidenceActions';
+import { createRoomsWithAssets } from '../../../test/support/createRoomsWithAssets';
+import { rejectStatements } from '../../../test/support/rejectStatements';
+import { seedDraft } from '../../../test/support/seedData';
 import { findDraft } from '../../database/evidence/draftRepository';
 import { getSettings } from '../../database/settings/settingsRepository';
 import type { EvidenceDetails } from '../../domain/evidenceDetails';

@@ -1,10 +1,7 @@
-import {
-  createSurveyedProject,
-  unzipBytes,
-  ZIP_SIGNATURES,
-} from '../../../test/support/backupData';
+import { createSurveyedProject } from '../../../test/support/createSurveyedProject';
 import { createTestBuilding } from '../../../test/support/createTestContext';
 import { seedAssets, seedBuilding, seedEvidence, seedRoom } from '../../../test/support/seedData';
+import { unzipBytes, ZIP_SIGNATURES } from '../../../test/support/zipArchives';
 import { InsufficientSpaceError } from '../../domain/archive/archiveErrors';
 import { createHandoverPackage } from './createHandoverPackage';
 

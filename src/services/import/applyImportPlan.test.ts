@@ -1,7 +1,11 @@
-import { createTestBuilding, type TestContext } from '../../../test/support/createTestContext';
+import {
+  createTestBuilding,
+  createTestContext,
+  type TestContext,
+} from '../../../test/support/createTestContext';
 import { importCsvText, planCsvText, readCsvText } from '../../../test/support/importCsv';
+import { interceptOperations } from '../../../test/support/interceptOperations';
 import { seedBuilding, seedRoom } from '../../../test/support/seedData';
-import { createDatabase } from '../../database/database';
 import { listImportRuns } from '../../database/import-runs/importRunRepository';
 import { setAssetStatus } from '../assets/setAssetStatus';
 import { applyImportPlan } from './applyImportPlan';
@@ -14,28 +18,6 @@ function dumpTables({ database }: TestContext) {
   return database.read((reader) =>
     Promise.all(tableNames.map((name) => reader.getAll(`SELECT * FROM ${name}`))),
   );
-}
-
-/** Returns a context that calls onStatement before each statement except ROLLBACK. */
-async function interceptStatements(
-  context: TestContext,
-  onStatement: () => void,
-): Promise<TestContext> {
-  const connection = await context.sqlite.openConnection();
-  const intercept = <Result>(sql: string, runStatement: () => Result) => {
-    if (sql !== 'ROLLBACK') {
-      onStatement();
-    }
-    return runStatement();
-  };
-  const database = createDatabase({
-    close: connection.close,
-    execute: async (sql) => intercept(sql, () => connection.execute(sql)),
-    run: async (sql, parameters) => intercept(sql, () => connection.run(sql, parameters)),
-    getAll: async (sql, parameters) =>
-      intercept(sql, () => connection.getAll<never>(sql, parameters)),
-  });
-  return { ...context, database };
 }
 
 it('writes nothing while planning', async () => {
@@ -92,8 +74,9 @@ it('refuses a plan after a room was added in the meantime', async () => {
 
 it('updates 5,000 assets and their statuses in at most 40 statements', async () => {
   const building = await createTestBuilding({ assets: Array(5000).fill({}) });
-  const countStatement = jest.fn();
-  const context = await interceptStatements(building.context, countStatement);
+  const { adapters, recordOperationNames } = interceptOperations(building.context);
+  const context = await createTestContext(adapters);
+  const statements = recordOperationNames();
   const rows = building.assets.map(({ code }, index) => `${code};Pump;found;Room ${index % 200}\n`);
 
   const plan = await importCsvText(
@@ -104,5 +87,5 @@ it('updates 5,000 assets and their statuses in at most 40 statements', async () 
   );
 
   expect(plan.updates).toHaveLength(5000);
-  expect(countStatement.mock.calls.length).toBeLessThanOrEqual(40);
+  expect(statements.length).toBeLessThanOrEqual(40);
 });

@@ -1,16 +1,11 @@
-import { runInThisContext } from 'node:vm';
-
 import { createTestBuilding } from '../../../test/support/createTestContext';
 import { importCsvText } from '../../../test/support/importCsv';
+import { restoreTimeZone, setTimeZone } from '../../../test/support/timeZone';
 import { listAssets } from '../../database/assets/assetRepository';
 import { formatPlainDate, parsePlainDate } from '../../domain/plainDate';
 import { createAssetSchema } from '../../domain/validation';
 import { saveAsset } from '../assets/saveAsset';
 import { createAssetsCsv } from '../export/exportAssets';
-
-// Jest gives each test file a copy of process.env, and only the original sets the time zone.
-const hostEnvironment: NodeJS.ProcessEnv = runInThisContext('process.env');
-const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const DATE_CELLS = [
   '2024-01-31',
@@ -21,7 +16,7 @@ const DATE_CELLS = [
 ];
 
 afterEach(() => {
-  hostEnvironment.TZ = originalTimeZone;
+  restoreTimeZone();
 });
 
 it.each([
@@ -31,7 +26,7 @@ it.each([
 ])(
   'keeps a date through import, the picker, two saves and export in %s',
   async (timeZone, offsetMinutes) => {
-    hostEnvironment.TZ = timeZone;
+    setTimeZone(timeZone);
     const { context, buildingId } = await createTestBuilding();
     const rows = DATE_CELLS.map((cell, index) => `A-${index};Pump;1;${cell}\n`);
     async function pickAndSaveDates() {

@@ -52,11 +52,16 @@ export async function exportRows(app: PreviewActions) {
   return Object.fromEntries(data.map((row) => [row.code, row]));
 }
 
-/** From a room or an asset back to the same screen. */
-export async function takePhoto(app: PreviewActions) {
-  await app.tapButton('Photo');
+/** From the camera to the evidence sheet. */
+export async function takeAndKeepPhoto(app: PreviewActions) {
   await app.tapButton('Take photo');
   await app.tapButton('Keep');
+}
+
+/** From a room or an asset back to the same screen. */
+export async function savePhoto(app: PreviewActions) {
+  await app.tapButton('Photo');
+  await takeAndKeepPhoto(app);
   await app.tapButton('Save');
   await app.waitForText('Photo saved');
 }

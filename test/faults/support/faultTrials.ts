@@ -6,9 +6,9 @@ import type { TestContext } from '../../support/createTestContext';
 import {
   executeOperation,
   failOperation,
-  type Interceptor,
   interceptOperations,
-} from './interceptOperations';
+  type Interceptor,
+} from '../../support/interceptOperations';
 import { getSnapshot, seedSurvey, type Snapshot, type SeededSurvey } from './seedSurvey';
 
 /** Arranges a use case, free of faults, and returns the function that executes it. */

@@ -16,7 +16,7 @@ import { deleteRoom } from '../../../src/services/rooms/deleteRoom';
 import { mergeRooms } from '../../../src/services/rooms/mergeRooms';
 import type { TestContext } from '../../support/createTestContext';
 import { importCsvText } from '../../support/importCsv';
-import { getAssetByCode, seedRoom } from '../../support/seedData';
+import { getAssetByCode, seedCapture, seedRoom } from '../../support/seedData';
 import {
   type AssetModel,
   type BuildingModel,
@@ -24,7 +24,6 @@ import {
   findAssetModel,
   STATUSES,
 } from './buildingModel';
-import { seedCapture } from './seedSurvey';
 import { prepareRestore } from './writeUseCases';
 
 // Few values, of which some differ only in case, so that duplicates are frequent.

@@ -1,7 +1,11 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { resetAllStores } from '../../../src/store/createResettableStore';
-import { executeOperation, failOperation, interceptOperations } from './interceptOperations';
+import {
+  executeOperation,
+  failOperation,
+  interceptOperations,
+} from '../../support/interceptOperations';
 import { seedSurvey } from './seedSurvey';
 
 export const COMMIT = 'execute COMMIT';
@@ -13,7 +17,7 @@ export async function createScreenSurvey() {
   // Otherwise the snackbar of the previous test is still visible.
   resetAllStores();
   const survey = await seedSurvey();
-  const { adapters, setInterceptor } = interceptOperations(survey.context);
+  const { adapters, setInterceptor, recordOperationNames } = interceptOperations(survey.context);
 
   function simulateFullDisk() {
     setInterceptor((operation) =>
@@ -25,12 +29,8 @@ export async function createScreenSurvey() {
 
   /** Returns a function that counts the calls of operationName from now on. */
   function countOperations(operationName: string) {
-    let operationCount = 0;
-    setInterceptor((operation) => {
-      operationCount += Number(operation.name === operationName);
-      return operation.execute();
-    });
-    return () => operationCount;
+    const operationNames = recordOperationNames();
+    return () => operationNames.filter((name) => name === operationName).length;
   }
 
   /** Suspends the next call of operationName. resume takes the interceptor that completes it. */
@@ -54,11 +54,3 @@ export async function createScreenSurvey() {
 }
 
 export type ScreenSurvey = Awaited<ReturnType<typeof createScreenSurvey>>;
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name, disabled: false });
-}
-
-export function findInDialog(text: string) {
-  return waitFor(() => within(screen.getByTestId('dialog')).getByText(text));
-}

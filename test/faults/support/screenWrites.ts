@@ -1,17 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackupBytes } from '../../support/backupData';
-import { pressShutter, seedDraft, takeAndKeepPhoto } from '../../support/evidenceActions';
-import { renderApp, renderAsset, renderDashboard, renderRoom } from '../../support/renderApp';
-import { PROJECT_NAME } from '../../support/seedData';
+import { pressShutter, takeAndKeepPhoto } from '../../support/cameraActions';
 import {
+  renderApp,
+  renderAsset,
+  renderDashboard,
+  renderRoom,
+  renderSettingsItem,
+} from '../../support/renderApp';
+import { PROJECT_NAME, seedDraft } from '../../support/seedData';
+import {
+  findButton,
+  findInDialog,
   pressButton,
   pressInDialog,
+  pressMenuItem,
   pressRole,
   pressText,
   typeText,
 } from '../../support/userActions';
-import { findButton, findInDialog, type ScreenSurvey } from './screenFaults';
+import { createBackupBytes } from '../../support/zipArchives';
+import type { ScreenSurvey } from './screenFaults';
 
 export const PHOTO_TILE = 'Photo · Overview · Seal';
 
@@ -31,17 +40,6 @@ export async function renderProject({ adapters }: ScreenSurvey) {
   await renderApp(adapters);
   await pressText(PROJECT_NAME);
   await findButton('Edit project');
-}
-
-async function renderSettingsItem({ adapters }: ScreenSurvey, title: string) {
-  await renderApp(adapters);
-  await pressButton('Settings');
-  await pressText(title);
-}
-
-async function pressMenuItem(label: string) {
-  await pressButton('More actions');
-  await pressInDialog(label);
 }
 
 async function renderSelection({ adapters }: ScreenSurvey) {
@@ -284,7 +282,7 @@ export const SCREEN_WRITES: Record<string, ScreenWrite> = {
   },
   'creating a backup': {
     async prepare(survey) {
-      await renderSettingsItem(survey, 'Create a backup');
+      await renderSettingsItem(survey.adapters, 'Create a backup');
       return findButton('Create backup');
     },
     successText: 'Now store your backup',
@@ -294,7 +292,7 @@ export const SCREEN_WRITES: Record<string, ScreenWrite> = {
   restoring: {
     async prepare(survey) {
       survey.adapters.documents.queuePick('backup.zip', await createBackupBytes(survey.context));
-      await renderSettingsItem(survey, 'Restore a backup');
+      await renderSettingsItem(survey.adapters, 'Restore a backup');
       await pressButton('Choose backup file');
       return findButton('Restore 1 project');
     },
@@ -303,7 +301,7 @@ export const SCREEN_WRITES: Record<string, ScreenWrite> = {
   },
   erasing: {
     async prepare(survey) {
-      await renderSettingsItem(survey, 'Erase all data');
+      await renderSettingsItem(survey.adapters, 'Erase all data');
       await typeText('Type ERASE to confirm', 'ERASE');
       return findInDialog('Erase everything');
     },

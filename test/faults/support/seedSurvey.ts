@@ -1,9 +1,7 @@
 import { getSettings } from '../../../src/database/settings/settingsRepository';
-import type { EvidenceKind } from '../../../src/domain/entities';
-import type { TemporaryCapture } from '../../../src/domain/evidenceDetails';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
-import { getStoredData } from '../../support/backupData';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
+import { getStoredData } from '../../support/getStoredData';
 import {
   seedAssets,
   seedBuilding,
@@ -58,17 +56,6 @@ export async function seedSurvey() {
 }
 
 export type SeededSurvey = Awaited<ReturnType<typeof seedSurvey>>;
-
-/** Writes the temporary file that the camera would. */
-export async function seedCapture(
-  { files, createId, getNow }: TestContext,
-  kind: EvidenceKind = 'photo',
-): Promise<TemporaryCapture> {
-  const uri = files.getCacheUri(`Camera/${createId()}`);
-  await files.writeFile(uri, `captured ${kind}`);
-  const durationSec = kind === 'video' ? 5 : null;
-  return { kind, uri, durationSec, capturedAt: getNow().toISOString() };
-}
 
 /** Returns every row, the settings and every file in the documents directory. */
 export async function getSnapshot(context: TestContext) {

@@ -23,11 +23,16 @@ import { deleteRoom } from '../../../src/services/rooms/deleteRoom';
 import { mergeRooms } from '../../../src/services/rooms/mergeRooms';
 import { saveRoom } from '../../../src/services/rooms/saveRoom';
 import type { TestContext } from '../../support/createTestContext';
-import { seedDraft } from '../../support/evidenceActions';
 import { importCsvText } from '../../support/importCsv';
-import { seedBuilding, seedProject, seedRoom } from '../../support/seedData';
+import {
+  seedBuilding,
+  seedCapture,
+  seedDraft,
+  seedProject,
+  seedRoom,
+} from '../../support/seedData';
 import type { UseCase } from './faultTrials';
-import { seedCapture, type SeededSurvey } from './seedSurvey';
+import type { SeededSurvey } from './seedSurvey';
 
 const CSV_TEXT = 'code;name;room;status\nP-1;Renamed pump;;found\nB-1;Boiler;Basement;found\n';
 

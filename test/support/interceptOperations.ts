@@ -1,4 +1,4 @@
-import type { DeviceAdapters } from '../../../src/device/adapters';
+import type { DeviceAdapters } from '../../src/device/adapters';
 
 /** One call of a database, file, image or document adapter. */
 export interface Operation {
@@ -55,6 +55,17 @@ function interceptMethods<Adapter extends object>(adapter: Adapter, interceptor:
 export function interceptOperations<Adapters extends DeviceAdapters>(adapters: Adapters) {
   let currentInterceptor = executeOperation;
   const interceptor: Interceptor = (operation) => currentInterceptor(operation);
+
+  /** Replaces the interceptor, and returns an array that receives each later operation's name. */
+  function recordOperationNames() {
+    const operationNames: string[] = [];
+    currentInterceptor = (operation) => {
+      operationNames.push(operation.name);
+      return operation.execute();
+    };
+    return operationNames;
+  }
+
   return {
     adapters: {
       ...adapters,
@@ -64,6 +75,7 @@ export function interceptOperations<Adapters extends DeviceAdapters>(adapters: A
       documents: interceptMethods(adapters.documents, interceptor),
     },
     setInterceptor: (nextInterceptor: Interceptor) => void (currentInterceptor = nextInterceptor),
+    recordOperationNames,
   };
 }
 
