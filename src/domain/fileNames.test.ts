@@ -12,6 +12,10 @@ describe('createSafeFileName', () => {
     expect(createSafeFileName(text)).toBe(expected);
   });
 
+  it('replaces square brackets, which Android rejects in a file URI', () => {
+    expect(createSafeFileName('Block [east]')).toBe('Block -east-');
+  });
+
   it('truncates to 100 bytes between characters', () => {
     expect(createSafeFileName(`a${'🏭'.repeat(60)}`)).toBe(`a${'🏭'.repeat(24)}`);
   });
@@ -19,8 +23,4 @@ describe('createSafeFileName', () => {
 
 it('formats the local time as yyyyMMdd-HHmm', () => {
   expect(formatFileTimestamp(new Date(2025, 0, 5, 7, 3))).toBe('20250105-0703');
-});
-
-it('replaces square brackets, which Android rejects in a file URI', () => {
-  expect(createSafeFileName('Block [east]')).toBe('Block -east-');
 });

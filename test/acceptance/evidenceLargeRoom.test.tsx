@@ -33,10 +33,15 @@ async function openGallery() {
   await screen.findByText(/^Plant room · \d+$/);
 }
 
-it('mounts only the visible rows and one row of thumbnails', async () => {
+it('mounts only the visible rows', async () => {
   await renderRoomOfSize(LARGE_ROOM);
 
   expect(screen.getAllByText(/^A-\d+$/).length).toBeLessThan(30);
+});
+
+it('mounts one row of thumbnails', async () => {
+  await renderRoomOfSize(LARGE_ROOM);
+
   // At the font scale of the Jest presets, which is 2, a row has three thumbnails.
   expect(screen.getAllByTestId('local-image')).toHaveLength(3);
 });

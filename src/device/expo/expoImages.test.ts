@@ -39,11 +39,18 @@ it.each([
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
 
-it('saves a smaller image as JPEG without enlarging it', async () => {
-  const { context, saveAsync } = mockSourceImage(300, 200);
+it('does not enlarge a smaller image', async () => {
+  const { context } = mockSourceImage(300, 200);
+
+  await expoImages.resizeImage('file:///photo.jpg', RESIZE_OPTIONS);
+
+  expect(context.resize).not.toHaveBeenCalled();
+});
+
+it('saves the image as JPEG and returns its URI', async () => {
+  const { saveAsync } = mockSourceImage(300, 200);
 
   expect(await expoImages.resizeImage('file:///photo.jpg', RESIZE_OPTIONS)).toBe(OUTPUT_URI);
-  expect(context.resize).not.toHaveBeenCalled();
   expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 

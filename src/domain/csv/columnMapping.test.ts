@@ -40,8 +40,11 @@ it('prefers the export header, then the earlier synonym', () => {
   expect(matchHeaders(['tag', 'code', 'make', 'manufacturer'])).toEqual({ code: 1, brand: 3 });
 });
 
-it('uses a description as the name only without a name column', () => {
+it('uses a description as the name without a name column', () => {
   expect(matchHeaders(['Omschrijving'])).toEqual({ name: 0 });
+});
+
+it('prefers a name column over a description', () => {
   expect(matchHeaders(['Description', 'Installatienaam'])).toEqual({ name: 1 });
 });
 

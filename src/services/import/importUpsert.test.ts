@@ -30,7 +30,7 @@ async function createBuildingWithAsset(
 }
 
 describe('values', () => {
-  it('keeps the stored value for a blank cell or an unmapped field, and the spelling of the code', async () => {
+  it('keeps the stored value for a blank cell or an unmapped field', async () => {
     const { getAsset, upsertText } = await createBuildingWithAsset({
       brand: 'Nordluft',
       model: 'X1',
@@ -39,11 +39,18 @@ describe('values', () => {
     await upsertText('code;name;brand\na-1;Pump 2;\n');
 
     expect(await getAsset()).toMatchObject({
-      code: 'A-1',
       name: 'Pump 2',
       brand: 'Nordluft',
       model: 'X1',
     });
+  });
+
+  it('keeps the stored spelling of the code', async () => {
+    const { getAsset, upsertText } = await createBuildingWithAsset();
+
+    await upsertText('code;name\na-1;Pump 2\n');
+
+    expect(await getAsset()).toMatchObject({ code: 'A-1', name: 'Pump 2' });
   });
 
   it('lists the old and the new value', async () => {
@@ -139,15 +146,22 @@ describe('conflicts', () => {
   } as const;
   const TEXT = 'code;name;notes;condition;room\nA-1;Pump;Fine;1;Roof\n';
 
-  it('keeps the values that were set on site, and creates no room for them', async () => {
+  it('keeps the values that were set on site', async () => {
     const { roomId, getAsset, upsertText } = await createBuildingWithAsset(SITE_VALUES, [
       'Riser',
       '1',
     ]);
 
-    const plan = await upsertText(TEXT);
+    await upsertText(TEXT);
 
     expect(await getAsset()).toMatchObject({ ...SITE_VALUES, roomId });
+  });
+
+  it('creates no room for a conflict that is not accepted', async () => {
+    const { upsertText } = await createBuildingWithAsset(SITE_VALUES, ['Riser', '1']);
+
+    const plan = await upsertText(TEXT);
+
     expect(plan.newRooms).toEqual([]);
   });
 
@@ -208,12 +222,19 @@ describe('status', () => {
   const MAPPED = { mapping: { status: 2 } };
   const CONFIRMED = { status: 'found', statusConfirmedAt: '2025-05-01T08:00:00.000Z' } as const;
 
-  it('keeps the status and says so when the column is not mapped', async () => {
+  it('keeps the status when the column is not mapped', async () => {
     const { getAsset, upsertText } = await createBuildingWithAsset(CONFIRMED);
+
+    await upsertText('code;name;status\nA-1;Fan;open\n');
+
+    expect(await getAsset()).toMatchObject(CONFIRMED);
+  });
+
+  it('reports ignored statuses when the column is not mapped', async () => {
+    const { upsertText } = await createBuildingWithAsset(CONFIRMED);
 
     const plan = await upsertText('code;name;status\nA-1;Fan;open\n');
 
-    expect(await getAsset()).toMatchObject(CONFIRMED);
     expect(plan.hasIgnoredStatuses).toBe(true);
   });
 
