@@ -23,7 +23,7 @@ const THUMBNAIL_LONG_EDGE = 400;
 
 export type DemoVariant = 'realistic' | 'long';
 
-export interface DemoOptions {
+interface DemoOptions {
   variant?: DemoVariant;
   /** Renders svg at the size in its width and height attributes. Calls can overlap. */
   renderJpeg: (svg: string) => Promise<Uint8Array>;

@@ -6,7 +6,7 @@ import { drawPhoto } from '../demo/drawPhoto';
 import { createSvgUri, encodeJpeg, recordCanvas, renderSvgToCanvas } from './canvasMedia';
 import { writeCacheFile } from './writeCacheFile';
 
-export type CameraState = CameraPermission | 'error';
+type CameraState = CameraPermission | 'error';
 
 const PHOTO_SVG = drawPhoto(
   { template: 'airHandler', label: 'AHU-01', lines: [], variant: 0 },

@@ -8,7 +8,7 @@ const ROWS_PER_STATEMENT = 500;
 /** SQLite stores a JSON boolean as 0 or 1. */
 type ColumnValue = SqlValue | boolean;
 
-export interface TableMapping<Entity, Column extends string> {
+interface TableMapping<Entity, Column extends string> {
   tableName: string;
   columns: readonly Column[];
   createRow: (entity: Entity) => Record<Column, ColumnValue>;

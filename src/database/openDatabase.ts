@@ -9,7 +9,7 @@ export class NewerSchemaError extends Error {
   }
 }
 
-export interface OpenedDatabase {
+interface OpenedDatabase {
   database: Database;
   /** True when the database had no schema before this call. */
   isNew: boolean;

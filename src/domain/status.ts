@@ -2,7 +2,7 @@ import type { AssetStatus, StatusConfirmation, Timestamp } from './entities';
 
 export type StatusCounts = Record<AssetStatus, number>;
 
-export interface Progress {
+interface Progress {
   assetCount: number;
   checkedCount: number;
   /** Rounded down, so 100 means that no asset is open. */

@@ -3,7 +3,7 @@ import { createResettableStore } from './createResettableStore';
 
 export type AssetCriteria = Omit<AssetFilter, 'buildingId'>;
 
-export interface AssetListState {
+interface AssetListState {
   criteria?: AssetCriteria;
   /** Defined while the list is in selection mode. */
   selectedIds?: ReadonlySet<string>;

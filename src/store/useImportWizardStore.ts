@@ -4,7 +4,7 @@ import type { CsvReading, FormatChoice } from '../domain/csv/readCsv';
 import type { ImportFile } from '../services/import/pickImportFile';
 import { createResettableStore } from './createResettableStore';
 
-export type ImportStep = 'file' | 'columns' | 'review' | 'summary';
+type ImportStep = 'file' | 'columns' | 'review' | 'summary';
 
 export type PlanSection =
   'conflicts' | 'skipped' | 'warnings' | 'updates' | 'newRooms' | 'additions' | 'unchanged';

@@ -3,7 +3,7 @@ import { createResettableStore } from './createResettableStore';
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 7000;
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   text: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

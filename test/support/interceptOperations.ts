@@ -1,7 +1,7 @@
 import type { DeviceAdapters } from '../../src/device/adapters';
 
 /** One call of a database, file, image or document adapter. */
-export interface Operation {
+interface Operation {
   /** The method's name, followed for a statement by its SQL: `moveFile`, `execute COMMIT`. */
   name: string;
   execute: () => Promise<unknown>;

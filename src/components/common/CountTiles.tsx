@@ -7,7 +7,7 @@ import { useColors } from '../../theme/themedStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface CountTile {
+interface CountTile {
   label: string;
   count: number;
   tone: Tone;

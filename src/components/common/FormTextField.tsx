@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'errorText'
 > {

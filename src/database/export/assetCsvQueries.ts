@@ -9,7 +9,7 @@ import { resolveScope } from './resolveScope';
 
 type RelatedValues = Pick<ExportedAsset, 'room' | 'floor' | 'nextDueDate' | 'evidenceCount'>;
 
-export interface AssetCsvData {
+interface AssetCsvData {
   /** The name of the scope's building or project. */
   scopeName: string;
   /** Sorted by building, then code. */

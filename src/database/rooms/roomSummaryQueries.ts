@@ -9,7 +9,7 @@ export interface RoomSummary extends Room, StatusCounts {
   evidenceCount: number;
 }
 
-export interface RoomCompletion {
+interface RoomCompletion {
   /** Rooms that contain an asset. */
   roomCount: number;
   /** Of those, the rooms without an open asset. */

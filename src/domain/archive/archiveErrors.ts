@@ -1,4 +1,4 @@
-export type ArchiveErrorCode = 'notBackup' | 'truncated' | 'corrupt' | 'newerVersion';
+type ArchiveErrorCode = 'notBackup' | 'truncated' | 'corrupt' | 'newerVersion';
 
 /** A refused archive. The UI translates `code`; `message` is for developers. */
 export class ArchiveError extends Error {

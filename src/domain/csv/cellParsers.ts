@@ -22,7 +22,7 @@ export interface ParsingRules {
 }
 
 /** value is null for a rejected cell, and for one that means "no value". */
-export interface ParsedCell {
+interface ParsedCell {
   value: string | number | null;
   rejection: ValueRejection | null;
 }

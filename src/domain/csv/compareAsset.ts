@@ -11,7 +11,7 @@ export function getChangedField(change: FieldChange): string {
 }
 
 /** The field whose rejected value an extra holds, by the header of that extra. */
-export type RejectedValueHeaders = Map<string, (typeof REJECTABLE_FIELDS)[number]>;
+type RejectedValueHeaders = Map<string, (typeof REJECTABLE_FIELDS)[number]>;
 
 /** Covers earlier imports too, because a later file can use another header for the same field. */
 export function findRejectedValueHeaders(

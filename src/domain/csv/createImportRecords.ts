@@ -6,7 +6,7 @@ import { getChangedField } from './compareAsset';
 import type { FieldChange, PlannedAddition, PlannedMatch, PlannedRoom } from './importPlan';
 import type { ResolvedPlan } from './resolveConflicts';
 
-export interface ImportRecords {
+interface ImportRecords {
   newRooms: Room[];
   newAssets: Asset[];
   updatedAssets: Asset[];

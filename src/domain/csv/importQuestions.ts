@@ -17,7 +17,7 @@ export interface ImportOptions {
   building: BuildingChoice | null;
 }
 
-export interface FileBuilding {
+interface FileBuilding {
   name: string;
   rowCount: number;
 }

@@ -3,7 +3,7 @@ import { type ASSET_FIELDS, EXPORT_FIELDS, FLOOR_FIELD } from './assetFields';
 import type { CsvColumn } from './columns';
 import { createHeaderKey } from './headerKeys';
 
-export type OwnExportColumns = Map<(typeof ASSET_FIELDS)[number]['field'], CsvColumn>;
+type OwnExportColumns = Map<(typeof ASSET_FIELDS)[number]['field'], CsvColumn>;
 
 /** Returns the column of each field when columns are those of Walkdown's own export, or null. */
 export function findOwnExportColumns(columns: CsvColumn[]): OwnExportColumns | null {

@@ -3,7 +3,7 @@ import { scaleSteps, type Steps, visitInSteps } from '../steps';
 import { addImportedSuffix, ASSET_FIELDS, EXPORT_FIELDS, type ExportedAsset } from './assetFields';
 import { formatCsvLine, writeCsv } from './writeCsv';
 
-export interface AssetsCsvInput {
+interface AssetsCsvInput {
   assets: ExportedAsset[];
   /** The headers of the imported files, oldest first. The extra columns follow their order. */
   importedHeaders: string[];

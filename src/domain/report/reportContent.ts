@@ -30,7 +30,7 @@ export interface Findings {
   overdue: (LocatedAsset & { dueDate: PlainDate })[];
 }
 
-export interface RegisterFloor {
+interface RegisterFloor {
   floor: string | null;
   rooms: { room: Room; assets: Asset[] }[];
 }

@@ -28,7 +28,7 @@ interface ExportRequest {
 }
 
 /** A generated file that lacks media, and waits for the user to send it anyway. */
-export interface IncompleteExport {
+interface IncompleteExport {
   missingFileCount: number;
   confirm: () => Promise<void>;
   dismiss: () => void;

@@ -12,7 +12,7 @@ export interface AppSession {
   isNewDatabase: boolean;
 }
 
-export type StartupFailure = 'openFailed' | 'newerSchema' | 'eraseFailed';
+type StartupFailure = 'openFailed' | 'newerSchema' | 'eraseFailed';
 
 export type StartupResult =
   | { state: 'ready'; session: AppSession }

@@ -14,7 +14,7 @@ export interface MoveAssetsInput {
   roomId: string | null;
 }
 
-export interface AssetMove {
+interface AssetMove {
   buildingId: string;
   previousRecords: AssetRoomRecord[];
 }

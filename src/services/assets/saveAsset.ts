@@ -10,7 +10,7 @@ import { DomainError } from '../../domain/errors';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
-export interface SaveAssetInput {
+interface SaveAssetInput {
   buildingId: string;
   /** Omitted to create an open asset. */
   assetId?: string;

@@ -14,7 +14,7 @@ export interface SetAssetStatusInput {
   status: AssetStatus;
 }
 
-export interface StatusChange {
+interface StatusChange {
   buildingId: string;
   previousRecords: AssetStatusRecord[];
 }

@@ -7,7 +7,7 @@ import { markProjectChanged } from '../../database/projects/projectRepository';
 import type { BuildingDetails } from '../../domain/entities';
 import type { DatabaseContext } from '../serviceContext';
 
-export interface SaveBuildingInput {
+interface SaveBuildingInput {
   projectId: string;
   /** Omitted to create a building. */
   buildingId?: string;

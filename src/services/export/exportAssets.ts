@@ -8,7 +8,7 @@ import { runSteps } from '../runSteps';
 import type { DatabaseContext, StorageContext } from '../serviceContext';
 import { type CsvFile, writeCsvFile } from './writeCsvFile';
 
-export interface ExportAssetsInput {
+interface ExportAssetsInput {
   scope: ExportScope;
   delimiter: ExportDelimiter;
 }

@@ -15,7 +15,7 @@ import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
-export interface ApplyImportPlanInput {
+interface ApplyImportPlanInput {
   plan: ResolvedPlan;
   fileName: string;
   onProgress?: ProgressListener;

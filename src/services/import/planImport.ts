@@ -11,7 +11,7 @@ import type { ProgressListener } from '../../domain/steps';
 import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 
-export interface PlanImportInput {
+interface PlanImportInput {
   buildingId: string;
   table: CsvTable;
   options: ImportOptions;

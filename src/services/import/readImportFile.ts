@@ -6,13 +6,13 @@ import { runSteps } from '../runSteps';
 import type { DatabaseContext } from '../serviceContext';
 import type { ImportFile } from './pickImportFile';
 
-export interface ReadImportFileInput {
+interface ReadImportFileInput {
   file: ImportFile;
   format: FormatChoice;
   onProgress?: ProgressListener;
 }
 
-export interface ImportReading {
+interface ImportReading {
   reading: CsvReading;
   /** The mapping to start from; empty for a refused file. */
   mapping: ColumnMapping;

@@ -6,7 +6,7 @@ import {
 import type { ProjectDetails } from '../../domain/entities';
 import type { DatabaseContext } from '../serviceContext';
 
-export interface SaveProjectInput {
+interface SaveProjectInput {
   /** Omitted to create a project. */
   projectId?: string;
   details: ProjectDetails;

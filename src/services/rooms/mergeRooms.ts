@@ -3,7 +3,7 @@ import { reassignRoomAssets } from '../assets/assignRoom';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
-export interface MergeRoomsInput {
+interface MergeRoomsInput {
   buildingId: string;
   sourceRoomId: string;
   targetRoomId: string;

@@ -11,7 +11,7 @@ import { reassignRoomAssets } from '../assets/assignRoom';
 import type { DatabaseContext } from '../serviceContext';
 import { writeToBuilding } from '../writeToBuilding';
 
-export interface SaveRoomInput {
+interface SaveRoomInput {
   buildingId: string;
   /** Omitted to create a room. */
   roomId?: string;

@@ -10,7 +10,7 @@ import { seedBuilding } from '../../support/seedData';
 
 export const STATUSES = ['open', 'found', 'not_found', 'not_applicable'] as const;
 
-export interface RoomModel {
+interface RoomModel {
   id: string;
   name: string;
 }
@@ -23,7 +23,7 @@ export interface AssetModel {
   statusConfirmedAt: string | null;
 }
 
-export interface EvidenceModel {
+interface EvidenceModel {
   id: string;
   room: RoomModel;
   assets: AssetModel[];

@@ -18,7 +18,7 @@ export type UseCase = (
 ) => (() => Promise<unknown>) | Promise<() => Promise<unknown>>;
 
 /** A failure rejects one operation. After a crash, neither it nor any later operation settles. */
-export type FaultKind = 'failure' | 'crash';
+type FaultKind = 'failure' | 'crash';
 
 export async function startSession(adapters: TestContext): Promise<AppSession> {
   const result = await startApp(adapters);

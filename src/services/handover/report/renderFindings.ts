@@ -17,7 +17,7 @@ import {
 } from './reportElements';
 import type { ReportTexts } from './reportTexts';
 
-export interface FindingGroup {
+interface FindingGroup {
   name: keyof Findings | 'defects';
   tone: Tone;
   count: number;
