@@ -83,6 +83,18 @@ it('sets the status of all matching assets, beyond the loaded page', async () =>
   expect((await getAssetByCode(context, buildingId, 'A-120')).status).toBe('not_applicable');
 });
 
+it('drops an asset whose new status no longer matches the filter', async () => {
+  const { context } = await createTestBuilding({ assets: ASSETS });
+  await renderDashboard(context);
+  await pressButton('Open: 2');
+  await pressButton('Select assets');
+  await pressText('P-1');
+
+  await pressButton('Not applicable');
+
+  await waitForCodes(['P-2']);
+});
+
 it('moves the selection to a room', async () => {
   const { context, buildingId } = await renderAssetList();
   await pressButton('Select assets');
