@@ -35,8 +35,12 @@ function parseArguments() {
   return { outputDirectory: path.resolve(callerDirectory, directory), language };
 }
 
-/** Returns the URIs of the generated files by their name in the output directory. */
-async function generateFiles(browser: Browser, storageDirectory: string, language: Language) {
+/** Returns the function that generates each file, by its name in the output directory. */
+async function createFileGenerators(
+  browser: Browser,
+  storageDirectory: string,
+  language: Language,
+) {
   const files = createDiskFileStore(storageDirectory);
   const { renderJpeg, resizeImage, printToPdf } = await createChromiumMedia(browser, files);
   const { database } = await openDatabase(createInMemorySqlite());
@@ -53,9 +57,9 @@ async function generateFiles(browser: Browser, storageDirectory: string, languag
   const { projectId } = await seedDemoData(context, { renderJpeg });
   const input = { scope: { kind: 'project', projectId }, language, delimiter: ';' } as const;
   return {
-    'report.pdf': (await createReport(context, input)).uri,
-    'handover.zip': (await createHandoverPackage(context, input)).uri,
-    'backup.zip': (await createBackup(context, projectId)).uri,
+    'report.pdf': () => createReport(context, input),
+    'handover.zip': () => createHandoverPackage(context, input),
+    'backup.zip': () => createBackup(context, projectId),
   };
 }
 
@@ -65,8 +69,10 @@ async function writeHandoverSample(): Promise<void> {
   const browser = await chromium.launch(createLaunchOptions());
   const storageDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'walkdown-'));
   try {
-    const urisByName = await generateFiles(browser, storageDirectory, language);
-    for (const [name, uri] of Object.entries(urisByName)) {
+    const generatorsByName = await createFileGenerators(browser, storageDirectory, language);
+    // Writing an archive clears the export directory, so each file is copied before the next.
+    for (const [name, generateFile] of Object.entries(generatorsByName)) {
+      const { uri } = await generateFile();
       const outputPath = path.join(outputDirectory, name);
       await fs.copyFile(fileURLToPath(uri), outputPath);
       console.log(outputPath);
