@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../../components/common/AppButton';
-import { AppList } from '../../../components/common/AppList';
+import { BatchedList } from '../../../components/common/BatchedList';
 import { IconLabel } from '../../../components/common/IconLabel';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
@@ -104,7 +104,7 @@ export function ColumnsStep({ buildingId, header, source, table }: ColumnsStepPr
       footer={<StepFooter label={t('import.continue')} onPress={continueToReview} />}
     >
       <StepIndicator step="columns" />
-      <AppList
+      <BatchedList
         data={columns}
         extraData={mapping}
         keyExtractor={(column) => column.header}

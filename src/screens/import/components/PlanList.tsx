@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { AppList } from '../../../components/common/AppList';
+import { BatchedList } from '../../../components/common/BatchedList';
 import type { ResolvedPlan } from '../../../domain/csv/resolveConflicts';
 import { type PlanSection, useImportWizardStore } from '../../../store/useImportWizardStore';
 import { RADIUS, SPACING } from '../../../theme/dimensions';
@@ -41,11 +41,10 @@ export function PlanList({ plan, sections, header, footer }: PlanListProps) {
   }
 
   return (
-    <AppList
+    <BatchedList
       // A new key starts the list at the top.
       key={focusedSection}
       data={items}
-      getItemType={(item) => (item.kind === 'entry' ? item.entry.kind : item.kind)}
       renderItem={renderItem}
       ListHeaderComponent={<View style={layoutStyles.stack}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}

@@ -1,6 +1,7 @@
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { BatchedList } from '../../../components/common/BatchedList';
 import type { CsvColumn } from '../../../domain/csv/columns';
 import type { CsvRow } from '../../../domain/csv/parseRows';
 import { abbreviateCell } from '../../../i18n/importLabels';
@@ -50,11 +51,11 @@ export function PreviewTable({ columns, rows }: PreviewTableProps) {
           'secondaryText',
         )}
       </View>
-      <FlatList
+      <BatchedList
         horizontal
         data={columns}
         keyExtractor={({ header }) => header}
-        initialNumToRender={6}
+        initialNumToRender={4}
         windowSize={5}
         contentContainerStyle={styles.columns}
         renderItem={({ item: { header, index } }) => (
