@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../components/common/AppButton';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { useCameraPermission } from '../../../hooks/evidence/useCameraPermission';
+import type { useCameraPermission } from '../../../hooks/evidence/useCameraPermission';
 import { MediaScreen } from './MediaScreen';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
+interface CameraStepProps extends Omit<ViewfinderProps, 'onError'> {
+  cameraAccess: ReturnType<typeof useCameraPermission>;
+}
+
 /** Renders the viewfinder, or the permission or camera error that prevents it. */
-export function CameraStep(viewfinderProps: Omit<ViewfinderProps, 'onError'>) {
+export function CameraStep({ cameraAccess, ...viewfinderProps }: CameraStepProps) {
   const { title } = viewfinderProps;
   const { t } = useTranslation();
-  const { permission, requestPermission, openSettings } = useCameraPermission();
+  const { permission, requestPermission, openSettings } = cameraAccess;
   const [hasCameraError, setHasCameraError] = useState(false);
 
   if (permission === undefined) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { EvidenceKind } from '../../../domain/entities';
+import { useCameraPermission } from '../../../hooks/evidence/useCameraPermission';
 import type { PendingCapture } from '../../../hooks/evidence/useCaptureReview';
 import type { CaptureTarget } from '../../../hooks/evidence/useDrafts';
 import { joinDetails } from '../../../i18n/formatters';
@@ -21,11 +22,14 @@ export function CaptureFlow({ target, initialMode }: CaptureFlowProps) {
     isTorchOn: false,
     zoom: 0,
   });
+  // Held here, so that returning from a review shows the camera without reading it again.
+  const cameraAccess = useCameraPermission();
   const title = joinDetails([target.asset?.code, target.room.name]);
 
   return capture === null ? (
     <CameraStep
       title={title}
+      cameraAccess={cameraAccess}
       settings={settings}
       onSettingsChange={setSettings}
       onCaptured={setCapture}
