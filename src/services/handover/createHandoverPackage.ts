@@ -60,29 +60,20 @@ export async function createHandoverPackage(
 ): Promise<HandoverFile> {
   const { database, files, getNow } = context;
   const survey = await database.read((reader) => getSurvey(reader, scope));
-  let missingFileCount = 0;
-
-  /** A function of its own, so that the text is released before the report is rendered. */
-  async function stageAssetsCsv(staging: StagingDirectory) {
-    const { fileName, text } = await createAssetsCsv(context, { scope, delimiter });
-    return staging.addText(fileName, text);
-  }
+  const assetsCsv = await createAssetsCsv(context, { scope, delimiter });
+  const rootPaths = [REPORT_PATH, assetsCsv.fileName, EVIDENCE_CSV_PATH];
+  const items = assignPackagePaths(survey.buildings, rootPaths);
+  const { mediaSources, missingIds } = await findMediaSources(files, items, options);
+  // The archive writer checks again, but only after the slow work of printing.
+  await assertFreeSpace(files, sumByteCounts(mediaSources));
 
   async function collectSources(staging: StagingDirectory) {
-    const assetsCsv = await stageAssetsCsv(staging);
-    const rootPaths = [REPORT_PATH, assetsCsv.path, EVIDENCE_CSV_PATH];
-    const items = assignPackagePaths(survey.buildings, rootPaths);
-    const { mediaSources, missingIds } = await findMediaSources(files, items, options);
-    missingFileCount = missingIds.size;
-    // The archive writer checks again, but only after the slow work of printing.
-    await assertFreeSpace(files, sumByteCounts(mediaSources));
-
     const targetUri = staging.createUri();
     const reportOptions = createSubtaskOptions(options, 0, REPORT_PROGRESS_SHARE);
     await printReport(context, { survey, language, targetUri }, reportOptions);
     return [
       await getArchiveSource(files, REPORT_PATH, targetUri),
-      assetsCsv,
+      await staging.addText(assetsCsv.fileName, assetsCsv.text),
       await staging.addText(EVIDENCE_CSV_PATH, writeEvidenceCsv(items, missingIds, delimiter)),
       ...mediaSources,
     ];
@@ -91,5 +82,5 @@ export async function createHandoverPackage(
   const name = `${createHandoverBaseName('handover', survey, getNow())}.zip`;
   const writeOptions = createSubtaskOptions(options, REPORT_PROGRESS_SHARE, 1);
   const archive = await createExportArchive(context, name, collectSources, writeOptions);
-  return { ...archive, missingFileCount };
+  return { ...archive, missingFileCount: missingIds.size };
 }

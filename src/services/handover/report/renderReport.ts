@@ -49,7 +49,7 @@ export function* renderReport(
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
   <meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
-  <title>${texts.t('report.title')} &ndash; ${survey.scopeName}</title>
+  <title>${texts.t('report.title')} – ${survey.scopeName}</title>
   <style>${REPORT_STYLES}</style>
 </head><body>
   ${renderCover(texts, survey, counts, today)}
