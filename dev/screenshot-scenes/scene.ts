@@ -9,7 +9,7 @@ import { createPreviewActions } from '../browser/previewActions';
 import type { PreviewFault } from '../stand-ins/previewFaults';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
-const ANIMATION_DURATION_MS = 500;
+const ANIMATION_DURATION_MS = 1000;
 
 function createSceneDriver(page: Page, locale: string, variantName: string) {
   const { t } = createI18n(selectLanguage([locale.slice(0, 2)]));

@@ -7,7 +7,7 @@ const LIST_END_PADDING = 112;
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   spacedRow: {

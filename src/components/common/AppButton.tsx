@@ -76,10 +76,10 @@ const styles = StyleSheet.create({
   },
   filled: {
     minHeight: 52,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
-    gap: SPACING.sm,
+    gap: 6,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import type { ColorName } from '../../theme/colors';
@@ -6,6 +7,9 @@ import { BuildingDrawing } from './BuildingDrawing';
 import { CameraDrawing } from './CameraDrawing';
 import { ChecklistDrawing } from './ChecklistDrawing';
 import { FloorPlanDrawing } from './FloorPlanDrawing';
+
+/** Below this height in dp, a full-size drawing pushes the next action off the screen. */
+const SHORT_SCREEN_HEIGHT = 700;
 
 /** Stroked paths, centred on the badge at (186, 122). */
 const BADGE_SYMBOLS = {
@@ -40,9 +44,10 @@ export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
 export function Illustration({ name }: { name: IllustrationName }) {
   const colors = useColors();
+  const scale = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 0.65 : 1;
   const { Drawing, symbol, color } = ILLUSTRATIONS[name];
   return (
-    <Svg width={240} height={175} viewBox="0 0 260 190" aria-hidden>
+    <Svg width={240 * scale} height={175 * scale} viewBox="0 0 260 190" aria-hidden>
       <Ellipse cx={130} cy={95} rx={125} ry={88} fill={colors.card} />
       <Drawing colors={colors} />
       <Rect x={17} y={157} width={226} height={5} rx={2.5} fill={colors.divider} />

@@ -31,7 +31,7 @@ export function DatePickerDialog({
       <Dialog
         visible
         onDismiss={onCancel}
-        style={[styles.dialog, { width, backgroundColor: colors.surface }]}
+        style={[styles.dialog, { width, backgroundColor: colors.elevation.level3 }]}
       >
         <Dialog.Title style={styles.title}>{title}</Dialog.Title>
         <ScrollView bounces={false}>{children}</ScrollView>

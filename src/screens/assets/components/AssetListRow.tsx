@@ -39,7 +39,9 @@ export const AssetListRow = memo(function AssetListRow(props: SelectableRowProps
           <AppText variant="code" style={layoutStyles.shrink}>
             {asset.code}
           </AppText>
-          <StatusChip status={asset.status} />
+          <View style={styles.status}>
+            <StatusChip status={asset.status} />
+          </View>
         </View>
         <AppText variant="title" numberOfLines={2}>
           {asset.name}
@@ -56,6 +58,8 @@ export const AssetListRow = memo(function AssetListRow(props: SelectableRowProps
 });
 
 const styles = StyleSheet.create({
+  // Fits the widest chip, so that a long code wraps the same way under every status.
+  status: { minWidth: 144, alignItems: 'flex-end' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

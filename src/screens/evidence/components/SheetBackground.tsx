@@ -11,7 +11,8 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   background: {
-    borderRadius: RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },

@@ -59,7 +59,9 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 20,
+    justifyContent: 'space-between',
+    maxWidth: 290,
+    columnGap: SPACING.sm,
     rowGap: SPACING.xs,
     marginTop: SPACING.sm,
   },
