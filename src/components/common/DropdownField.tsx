@@ -29,6 +29,7 @@ export function DropdownField<Value extends string | number>({
   const { width, height } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
   const listSize = { width: Math.min(width - 2 * SPACING.xl, 360), maxHeight: height * 0.75 };
+  const selectedOption = options.find((option) => option.value === value);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // The library's component is slow to mount, so a field has none until its list first opens.
   const [openCount, setOpenCount] = useState(0);
@@ -53,7 +54,7 @@ export function DropdownField<Value extends string | number>({
             // The default mode misplaces the list under edge-to-edge on Android.
             mode="modal"
             data={options}
-            value={options.find((option) => option.value === value)}
+            value={selectedOption}
             labelField="label"
             valueField="value"
             autoScroll={false}
@@ -77,7 +78,7 @@ export function DropdownField<Value extends string | number>({
       )}
       <PickerField
         {...fieldProps}
-        valueText={options.find((option) => option.value === value)?.label ?? null}
+        valueText={selectedOption?.label ?? null}
         onPress={() => void openOptions()}
       />
       {isDialogOpen && (

@@ -18,7 +18,7 @@ interface PlanListProps {
   footer: ReactNode;
 }
 
-/** The entries of a plan. Each draws its own part of the section's card, so that rows can be recycled. */
+/** The entries of a plan. Each draws its own part of the section's card, so that the list can be virtualized. */
 export function PlanList({ plan, sections, header, footer }: PlanListProps) {
   const styles = useStyles();
   const focusedSection = useImportWizardStore((state) => state.focusedSection);
