@@ -23,6 +23,8 @@ it.each([
   [{ maintenanceIntervalMonths: '1.5' }, 'intervalInvalid'],
   [{ condition: 6 }, 'conditionInvalid'],
   [{ lastMaintenanceDate: '2025-02-30' }, 'dateInvalid'],
+  [{ lastMaintenanceDate: '2023-02-29' }, 'dateInvalid'],
+  [{ lastMaintenanceDate: '1899-12-31' }, 'dateInvalid'],
   [{ lastMaintenanceDate: '2025-06-02' }, 'dateInFuture'],
 ])('rejects %j as %s', (overrides, expectedCode) => {
   expect(parseAsset(overrides).error?.issues[0].message).toBe(expectedCode);
@@ -34,6 +36,7 @@ it.each([
   [{ installYear: ' 2025' }, { installYear: 2025 }],
   [{ installYear: '' }, { installYear: null }],
   [{ maintenanceIntervalMonths: '240' }, { maintenanceIntervalMonths: 240 }],
+  [{ lastMaintenanceDate: '2000-02-29' }, { lastMaintenanceDate: '2000-02-29' }],
   [{ lastMaintenanceDate: '2025-06-01' }, { lastMaintenanceDate: '2025-06-01' }],
 ])('reads %j as %j', (overrides, expected) => {
   expect(parseAsset(overrides).data).toMatchObject(expected);

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { LIMITS } from '../constants/limits';
 import { CONDITIONS, type Condition, type PlainDate } from './entities';
-import { getYear, isPlainDate } from './plainDate';
+import { getYear } from './plainDate';
 
-// The forms, the importer and restore share these schemas. Each accepts a stored value or the text
-// of a form field, and reports a ValidationCode as its message.
+// The forms, the importer and restore share these schemas. Each reports a ValidationCode as its message.
 
 export type ValidationCode =
   | 'nameRequired'
@@ -23,7 +22,7 @@ export type ValidationCode =
   | 'dateInvalid'
   | 'dateInFuture';
 
-const MIN_MAINTENANCE_DATE: PlainDate = '1900-01-01';
+const SINCE_1900_PATTERN = /^(19|[2-9])/;
 
 function convertBlankToNull(value: unknown): unknown {
   return typeof value === 'string' && value.trim() === '' ? null : value;
@@ -42,27 +41,29 @@ function createRequiredTextSchema(
 }
 
 function createOptionalIntegerSchema(min: number, max: number, code: ValidationCode) {
-  return z.preprocess(
-    (value) => convertBlankToNull(convertDigitsToNumber(value)),
-    z.number({ message: code }).int(code).min(min, code).max(max, code).nullable(),
-  );
+  return z.number({ message: code }).int(code).min(min, code).max(max, code).nullable();
 }
 
-function createOptionalPastDateSchema(today: PlainDate) {
-  const isValidDate = (date: string) => isPlainDate(date) && date >= MIN_MAINTENANCE_DATE;
-  return z
-    .string()
-    .refine(isValidDate, 'dateInvalid' satisfies ValidationCode)
-    .refine((date) => date <= today, 'dateInFuture' satisfies ValidationCode)
-    .nullable();
+function acceptIntegerText(schema: ReturnType<typeof createOptionalIntegerSchema>) {
+  return z.preprocess((value) => convertBlankToNull(convertDigitsToNumber(value)), schema);
 }
 
-export const optionalTextSchema = z.preprocess(convertBlankToNull, z.string().trim().nullable());
+const storedTextSchema = z.string().trim().nullable();
 
-const conditionSchema = z.custom<Condition>(
-  (value) => CONDITIONS.some((condition) => condition === value),
-  'conditionInvalid' satisfies ValidationCode,
-);
+export const optionalTextSchema = z.preprocess(convertBlankToNull, storedTextSchema);
+
+const maintenanceDateSchema = z
+  .string()
+  .date('dateInvalid' satisfies ValidationCode)
+  .regex(SINCE_1900_PATTERN, 'dateInvalid' satisfies ValidationCode)
+  .nullable();
+
+/** The integers from 1 to CONDITIONS.length are exactly the conditions. */
+const conditionSchema = createOptionalIntegerSchema(
+  1,
+  CONDITIONS.length,
+  'conditionInvalid',
+) as z.ZodType<Condition | null>;
 
 export const projectSchema = z.object({
   name: createRequiredTextSchema(LIMITS.projectNameLength, 'nameRequired', 'projectNameTooLong'),
@@ -84,20 +85,28 @@ export function createBuildingSchema(today: PlainDate) {
       'buildingNameTooLong',
     ),
     address: optionalTextSchema,
-    yearBuilt: createOptionalIntegerSchema(LIMITS.minYearBuilt, getYear(today), 'yearBuiltInvalid'),
-    floors: createOptionalIntegerSchema(1, LIMITS.maxFloorCount, 'floorCountInvalid'),
+    yearBuilt: acceptIntegerText(
+      createOptionalIntegerSchema(LIMITS.minYearBuilt, getYear(today), 'yearBuiltInvalid'),
+    ),
+    floors: acceptIntegerText(
+      createOptionalIntegerSchema(1, LIMITS.maxFloorCount, 'floorCountInvalid'),
+    ),
     notes: optionalTextSchema,
   });
 }
 
-export function createAssetSchema(today: PlainDate) {
+/**
+ * The rules for an asset's stored values. A restore applies them to thousands of rows, so they have
+ * no refine or preprocess step: each allocates several times as much as a built-in check.
+ */
+export function createStoredAssetSchema(today: PlainDate) {
   return z.object({
     code: createRequiredTextSchema(LIMITS.assetCodeLength, 'codeRequired', 'assetCodeTooLong'),
     name: createRequiredTextSchema(LIMITS.assetNameLength, 'nameRequired', 'assetNameTooLong'),
-    type: optionalTextSchema,
-    brand: optionalTextSchema,
-    model: optionalTextSchema,
-    serialNumber: optionalTextSchema,
+    type: storedTextSchema,
+    brand: storedTextSchema,
+    model: storedTextSchema,
+    serialNumber: storedTextSchema,
     roomId: z.string().nullable(),
     installYear: createOptionalIntegerSchema(
       LIMITS.minInstallYear,
@@ -109,8 +118,26 @@ export function createAssetSchema(today: PlainDate) {
       LIMITS.maxIntervalMonths,
       'intervalInvalid',
     ),
-    lastMaintenanceDate: createOptionalPastDateSchema(today),
-    condition: conditionSchema.nullable(),
+    lastMaintenanceDate: maintenanceDateSchema,
+    condition: conditionSchema,
+    notes: storedTextSchema,
+  });
+}
+
+/** Also converts the text of form fields, and refuses a maintenance date after today. */
+export function createAssetSchema(today: PlainDate) {
+  const schema = createStoredAssetSchema(today);
+  return schema.extend({
+    type: optionalTextSchema,
+    brand: optionalTextSchema,
+    model: optionalTextSchema,
+    serialNumber: optionalTextSchema,
+    installYear: acceptIntegerText(schema.shape.installYear),
+    maintenanceIntervalMonths: acceptIntegerText(schema.shape.maintenanceIntervalMonths),
+    lastMaintenanceDate: maintenanceDateSchema.refine(
+      (date) => date === null || date <= today,
+      'dateInFuture' satisfies ValidationCode,
+    ),
     notes: optionalTextSchema,
   });
 }

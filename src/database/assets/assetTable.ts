@@ -39,8 +39,8 @@ export type AssetRow = Omit<Asset, 'extra' | 'manualFields'> & {
 
 function createAssetRow(asset: Asset) {
   const { code, name, type, brand, model, serialNumber } = asset;
-  return {
-    ...asset,
+  // A spread followed by new keys gives every row a hidden class of its own in V8.
+  return Object.assign({}, asset, {
     extra: JSON.stringify(asset.extra),
     manualFields: JSON.stringify(asset.manualFields),
     codeKey: createMatchKey(code),
@@ -48,7 +48,7 @@ function createAssetRow(asset: Asset) {
     searchKey: createSearchKey([code, name, type, brand, model, serialNumber].join(' ')),
     typeKey: type === null ? null : createMatchKey(type),
     nextDueDate: calculateNextDueDate(asset.lastMaintenanceDate, asset.maintenanceIntervalMonths),
-  };
+  });
 }
 
 export function parseAssetRow(row: AssetRow): Asset {

@@ -12,7 +12,12 @@ import {
   type PlainDate,
   PROTECTED_FIELDS,
 } from '../entities';
-import { createAssetSchema, createBuildingSchema, projectSchema, roomSchema } from '../validation';
+import {
+  createStoredAssetSchema,
+  createBuildingSchema,
+  projectSchema,
+  roomSchema,
+} from '../validation';
 import { BACKUP_FORMAT_VERSION, type BackupManifest, type BuildingBackup } from './backupFormat';
 
 /** Disables the "not in the future" rules: the clocks of two phones need not agree. */
@@ -34,7 +39,7 @@ const captureSchema = z.object({
   capturedAt: timestampSchema,
 });
 
-const assetSchema = createAssetSchema(LATEST_DATE).extend({
+const assetSchema = createStoredAssetSchema(LATEST_DATE).extend({
   ...recordShape,
   buildingId: idSchema,
   status: z.enum(ASSET_STATUSES),
@@ -114,6 +119,8 @@ export function parseBuildingEntry(
   return parseValue(buildingEntrySchema, parseJson(bytes));
 }
 
+/** Returns value itself, because zod's copies would double the memory of the building. */
 export function parseAsset(value: unknown): Asset {
-  return parseValue(assetSchema, value);
+  parseValue(assetSchema, value) satisfies Asset;
+  return value as Asset;
 }
