@@ -1,5 +1,5 @@
 export type DomainErrorCode =
-  'duplicateCode' | 'duplicateRoom' | 'recordNotFound' | 'staleImportPlan';
+  'duplicateCode' | 'duplicateRoom' | 'recordNotFound' | 'reportTooLarge' | 'staleImportPlan';
 
 /** A violated rule. The UI translates `code`; `message` is for developers. */
 export class DomainError extends Error {

@@ -52,3 +52,8 @@ export function formatFileTimestamp(date: Date): string {
   const time = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0'));
   return `${formatPlainDate(date).replaceAll('-', '')}-${time.join('')}`;
 }
+
+/** `<prefix>_<building or project>_<yyyyMMdd-HHmm>` */
+export function createExportBaseName(prefix: string, scopeName: string, now: Date): string {
+  return [prefix, createSafeFileName(scopeName), formatFileTimestamp(now)].join('_');
+}

@@ -1,10 +1,10 @@
+import type { SqlValue } from '../../device/sqlite';
 import type { Asset, ProtectedField } from '../../domain/entities';
 import { requireRecord } from '../../domain/errors';
 import { createMatchKey } from '../../domain/textKeys';
 import { type BatchListener, insertRows, updateRows } from '../bulkWrite';
 import type { Reader, Transaction } from '../database';
 import { JSON_LIST } from '../sqlFragments';
-import { selectAssetsInPages } from './assetPages';
 import {
   ASSET_COLUMNS,
   ASSET_DETAILS_MAPPING,
@@ -13,13 +13,14 @@ import {
   parseAssetRow,
 } from './assetTable';
 
+const ROWS_PER_PAGE = 1000;
 const STATUS_COLUMNS = ['id', 'status', 'statusConfirmedAt', 'updatedAt'] as const;
 const ROOM_ASSIGNMENT_COLUMNS = ['id', 'roomId', 'manualFields', 'updatedAt'] as const;
 
 export type AssetStatusRecord = Pick<Asset, (typeof STATUS_COLUMNS)[number]>;
 export type AssetRoomRecord = Pick<Asset, (typeof ROOM_ASSIGNMENT_COLUMNS)[number]>;
 
-async function selectAssets(reader: Reader, clauses: string, parameters: string[]) {
+async function selectAssets(reader: Reader, clauses: string, parameters: SqlValue[]) {
   const sql = `SELECT ${ASSET_COLUMNS.join(', ')} FROM assets ${clauses}`;
   return (await reader.getAll<AssetRow>(sql, parameters)).map(parseAssetRow);
 }
@@ -41,9 +42,19 @@ export async function findAssetByCode(
   return asset ?? null;
 }
 
-/** Returns every asset of the building, sorted naturally by code. */
-export function listAssets(reader: Reader, buildingId: string): Promise<Asset[]> {
-  return selectAssetsInPages(reader, buildingId, ASSET_COLUMNS, parseAssetRow);
+/**
+ * Returns every asset of the building, sorted naturally by code. Each page is a separate native
+ * call, so that converting the rows never blocks the JavaScript thread for long.
+ */
+export async function listAssets(reader: Reader, buildingId: string): Promise<Asset[]> {
+  const clauses = 'WHERE buildingId = ? ORDER BY sortKey LIMIT ? OFFSET ?';
+  const assets: Asset[] = [];
+  let page: Asset[];
+  do {
+    page = await selectAssets(reader, clauses, [buildingId, ROWS_PER_PAGE, assets.length]);
+    assets.push(...page);
+  } while (page.length === ROWS_PER_PAGE);
+  return assets;
 }
 
 export function listAssetStatuses(

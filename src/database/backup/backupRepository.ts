@@ -6,7 +6,7 @@ import type { Reader, Transaction } from '../database';
 import { insertDraft } from '../evidence/draftRepository';
 import { insertEvidence, insertEvidenceLinks } from '../evidence/evidenceTable';
 import { getBuildingSurvey } from '../handover/surveyQueries';
-import { insertImportRuns, listImportRuns } from '../import-runs/importRunRepository';
+import { insertImportRuns } from '../import-runs/importRunRepository';
 import { insertRooms } from '../rooms/roomRepository';
 import { JSON_LIST } from '../sqlFragments';
 
@@ -22,9 +22,7 @@ export async function getBuildingRows(reader: Reader, building: Building): Promi
     WHERE roomId IN (SELECT id FROM rooms WHERE buildingId = ?) ORDER BY rowid`,
     [building.id],
   );
-  // Oldest first, so that inserting them again keeps the order of runs with equal time stamps.
-  const importRuns = (await listImportRuns(reader, building.id)).reverse();
-  return { ...survey, drafts, importRuns };
+  return { ...survey, drafts };
 }
 
 /** Tells whether evidence or a draft has one of captureIds, and so owns the files of that id. */

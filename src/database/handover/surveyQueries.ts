@@ -5,6 +5,7 @@ import { listAssets } from '../assets/assetRepository';
 import type { Reader } from '../database';
 import { EVIDENCE_COLUMNS } from '../evidence/evidenceTable';
 import { resolveScope } from '../export/resolveScope';
+import { listImportRuns } from '../import-runs/importRunRepository';
 import { listRooms } from '../rooms/roomRepository';
 import { qualifyColumns } from '../sqlFragments';
 
@@ -28,6 +29,7 @@ export async function getBuildingSurvey(
       JOIN evidenceLinks ON evidenceId = evidence.id WHERE buildingId = ?`,
       [building.id],
     ),
+    importRuns: (await listImportRuns(reader, building.id)).reverse(),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Evidence, EvidenceDraft, ImportRun, Project, Timestamp } from '../entities';
+import type { Evidence, EvidenceDraft, Project, Timestamp } from '../entities';
 import type { BuildingSurvey } from '../handover/survey';
 import { listMediaPaths } from '../storagePaths';
 
@@ -18,7 +18,6 @@ export interface BackupManifest {
 
 export interface BuildingRows extends BuildingSurvey {
   drafts: EvidenceDraft[];
-  importRuns: ImportRun[];
 }
 
 /** The content of a building's entry. */

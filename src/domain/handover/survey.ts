@@ -1,4 +1,12 @@
-import type { Asset, Building, Evidence, EvidenceLink, Project, Room } from '../entities';
+import type {
+  Asset,
+  Building,
+  Evidence,
+  EvidenceLink,
+  ImportRun,
+  Project,
+  Room,
+} from '../entities';
 import { groupItems } from '../groupItems';
 
 /** A building with what was recorded in it. */
@@ -11,9 +19,11 @@ export interface BuildingSurvey {
   /** Sorted by room, then capture time. */
   evidence: Evidence[];
   links: EvidenceLink[];
+  /** Oldest first. */
+  importRuns: ImportRun[];
 }
 
-/** The records that a handover report or package covers. */
+/** The records that an export covers. */
 export interface Survey {
   project: Project;
   /** The name of the exported building, or of the project when all of it is exported. */

@@ -1,8 +1,8 @@
-import { getAssetCsvData } from '../../database/export/assetCsvQueries';
+import { getSurvey } from '../../database/handover/surveyQueries';
 import type { OutgoingFile } from '../../device/documents';
 import { writeAssetsCsv } from '../../domain/csv/writeAssetsCsv';
 import type { ExportScope } from '../../domain/exportScope';
-import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames';
+import { createExportBaseName } from '../../domain/fileNames';
 import type { ExportDelimiter } from '../../domain/settings';
 import { runSteps } from '../runSteps';
 import type { DatabaseContext, StorageContext } from '../serviceContext';
@@ -17,10 +17,10 @@ export async function createAssetsCsv(
   { database, getNow }: DatabaseContext,
   { scope, delimiter }: ExportAssetsInput,
 ): Promise<CsvFile> {
-  const { scopeName, ...data } = await database.read((reader) => getAssetCsvData(reader, scope));
+  const survey = await database.read((reader) => getSurvey(reader, scope));
   return {
-    fileName: `assets_${createSafeFileName(scopeName)}_${formatFileTimestamp(getNow())}.csv`,
-    text: await runSteps(writeAssetsCsv({ ...data, delimiter })),
+    fileName: `${createExportBaseName('assets', survey.scopeName, getNow())}.csv`,
+    text: await runSteps(writeAssetsCsv(survey, delimiter)),
   };
 }
 

@@ -1,5 +1,7 @@
 import { getSurvey } from '../../database/handover/surveyQueries';
 import type { FileStore } from '../../device/fileStore';
+import { writeAssetsCsv } from '../../domain/csv/writeAssetsCsv';
+import { createExportBaseName } from '../../domain/fileNames';
 import {
   assignPackagePaths,
   EVIDENCE_CSV_PATH,
@@ -16,10 +18,9 @@ import {
   type StagingDirectory,
 } from '../archive/createExportArchive';
 import type { ArchiveSource } from '../archive/writeZipArchive';
-import { createAssetsCsv } from '../export/exportAssets';
 import { createProgressTracker, createSubtaskOptions, type TaskOptions } from '../progressTracker';
+import { runSteps } from '../runSteps';
 import {
-  createHandoverBaseName,
   type HandoverFile,
   printReport,
   type ReportContext,
@@ -60,8 +61,9 @@ export async function createHandoverPackage(
 ): Promise<HandoverFile> {
   const { database, files, getNow } = context;
   const survey = await database.read((reader) => getSurvey(reader, scope));
-  const assetsCsv = await createAssetsCsv(context, { scope, delimiter });
-  const rootPaths = [REPORT_PATH, assetsCsv.fileName, EVIDENCE_CSV_PATH];
+  const now = getNow();
+  const assetsCsvPath = `${createExportBaseName('assets', survey.scopeName, now)}.csv`;
+  const rootPaths = [REPORT_PATH, assetsCsvPath, EVIDENCE_CSV_PATH];
   const items = assignPackagePaths(survey.buildings, rootPaths);
   const { mediaSources, missingIds } = await findMediaSources(files, items, options);
   // The archive writer checks again, but only after the slow work of printing.
@@ -73,13 +75,13 @@ export async function createHandoverPackage(
     await printReport(context, { survey, language, targetUri }, reportOptions);
     return [
       await getArchiveSource(files, REPORT_PATH, targetUri),
-      await staging.addText(assetsCsv.fileName, assetsCsv.text),
+      await staging.addText(assetsCsvPath, await runSteps(writeAssetsCsv(survey, delimiter))),
       await staging.addText(EVIDENCE_CSV_PATH, writeEvidenceCsv(items, missingIds, delimiter)),
       ...mediaSources,
     ];
   }
 
-  const name = `${createHandoverBaseName('handover', survey, getNow())}.zip`;
+  const name = `${createExportBaseName('handover', survey.scopeName, now)}.zip`;
   const writeOptions = createSubtaskOptions(options, REPORT_PROGRESS_SHARE, 1);
   const archive = await createExportArchive(context, name, collectSources, writeOptions);
   return { ...archive, missingFileCount: missingIds.size };

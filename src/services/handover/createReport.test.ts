@@ -1,9 +1,9 @@
 import { createTestBuilding } from '../../../test/support/createTestContext';
 import { seedAssets, seedBuilding, seedEvidence, seedRoom } from '../../../test/support/seedData';
 import { CancelledError } from '../../domain/archive/archiveErrors';
+import { MAX_IMAGE_BUDGET, MAX_REPORT_LENGTH } from '../../domain/report/reportBudget';
 import { saveProject } from '../projects/saveProject';
 import { createReport } from './createReport';
-import { IMAGE_BUDGET } from './loadReportPhotos';
 
 /** The fake printer stores the HTML as the PDF. */
 async function createReportHtml({ context, buildingId }, input = {}) {
@@ -119,7 +119,7 @@ describe('when the photos exceed the image budget', () => {
     for (const category of ['overview', 'nameplate', 'defect'] as const) {
       await seedEvidence(context, roomId, { category, caption: `Caption ${category}` });
     }
-    const imageBase64 = 'A'.repeat(IMAGE_BUDGET * 0.6);
+    const imageBase64 = 'A'.repeat(MAX_IMAGE_BUDGET * 0.6);
     context.files.readBase64 = async () => imageBase64;
     return (await createReportHtml(building)).replaceAll(imageBase64, '');
   }
@@ -133,6 +133,34 @@ describe('when the photos exceed the image budget', () => {
       '2 more photos and videos are only in the handover package.',
     );
   });
+});
+
+it('leaves out a photo that fits the image budget but not beside the asset tables', async () => {
+  const notes = 'n'.repeat(MAX_REPORT_LENGTH - MAX_IMAGE_BUDGET);
+  const building = await createTestBuilding({ assets: [{ code: 'P-1', notes }] });
+  const { context, buildingId } = building;
+  await seedEvidence(context, await seedRoom(context, buildingId, 'Roof'));
+  context.files.readBase64 = async () => 'A'.repeat(MAX_IMAGE_BUDGET);
+
+  const html = (await createReportHtml(building)).replace(notes, '');
+
+  expect(html).toContain('1 more photo or video is only in the handover package.');
+});
+
+it('refuses a report that exceeds the maximum length without its photos', async () => {
+  const notes = 'n'.repeat(MAX_REPORT_LENGTH);
+  const building = await createTestBuilding({ assets: [{ code: 'P-1', notes }] });
+
+  await expect(createReportHtml(building)).rejects.toMatchObject({ code: 'reportTooLarge' });
+});
+
+it('writes non-ASCII text as character references, so that its length is its size', async () => {
+  const building = await createTestBuilding({ assets: [{ code: 'P-1', name: 'Café 🔧' }] });
+
+  const html = await createReportHtml(building, { language: 'nl' });
+
+  expect(html).toContain('Caf&#233; &#128295;');
+  expect(Buffer.byteLength(html)).toBe(html.length);
 });
 
 it('says that a photo cannot be decoded instead of failing', async () => {

@@ -1,9 +1,10 @@
 import { getSurvey } from '../../database/handover/surveyQueries';
 import type { OutgoingFile } from '../../device/documents';
 import type { ExportScope } from '../../domain/exportScope';
-import { createSafeFileName, formatFileTimestamp } from '../../domain/fileNames';
+import { createExportBaseName } from '../../domain/fileNames';
 import type { Survey } from '../../domain/handover/survey';
 import { formatPlainDate } from '../../domain/plainDate';
+import { assertPrintable, calculateImageBudget } from '../../domain/report/reportBudget';
 import { listLocatedEvidence } from '../../domain/report/reportContent';
 import type { Language } from '../../domain/settings';
 import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
@@ -11,9 +12,11 @@ import { assertNotAborted, createSubtaskOptions, type TaskOptions } from '../pro
 import { runSteps } from '../runSteps';
 import type { ServiceContext, StorageContext } from '../serviceContext';
 import { loadReportPhotos } from './loadReportPhotos';
-import { renderReport } from './report/renderReport';
+import { renderAssetTables, renderReport } from './report/renderReport';
+import { createReportTexts } from './report/reportTexts';
 
-const PHOTO_PROGRESS_SHARE = 0.7;
+const PHOTO_PROGRESS_START = 0.1;
+const PHOTO_PROGRESS_END = 0.7;
 
 export type ReportContext = StorageContext & {
   images: Pick<ServiceContext['images'], 'resizeImage'>;
@@ -30,11 +33,6 @@ export interface HandoverFile extends OutgoingFile {
   missingFileCount: number;
 }
 
-/** `<prefix>_<building or project>_<yyyyMMdd-HHmm>` */
-export function createHandoverBaseName(prefix: string, survey: Survey, now: Date): string {
-  return [prefix, createSafeFileName(survey.scopeName), formatFileTimestamp(now)].join('_');
-}
-
 /** Prints the report to targetUri, and returns the number of unreadable photos and videos. */
 export async function printReport(
   context: ReportContext,
@@ -42,18 +40,21 @@ export async function printReport(
   options: TaskOptions,
 ): Promise<number> {
   const { files, documents, getNow } = context;
-  const photoOptions = createSubtaskOptions(options, 0, PHOTO_PROGRESS_SHARE);
+  const texts = createReportTexts(survey, language, formatPlainDate(getNow()));
+  const tables = await runSteps(renderAssetTables(texts, survey));
   const photos = await loadReportPhotos(
     context,
     listLocatedEvidence(survey.buildings),
-    photoOptions,
+    calculateImageBudget(tables.length),
+    createSubtaskOptions(options, PHOTO_PROGRESS_START, PHOTO_PROGRESS_END),
   );
-  options.onProgress?.(PHOTO_PROGRESS_SHARE);
-  const html = await runSteps(renderReport(survey, photos, language, formatPlainDate(getNow())));
+  options.onProgress?.(PHOTO_PROGRESS_END);
+  const report = renderReport(texts, survey, tables, photos);
+  assertPrintable(report.length);
   assertNotAborted(options.signal);
 
   // Printing cannot be interrupted, so an abort takes effect when it has finished.
-  const printedUri = await documents.printToPdf(html);
+  const printedUri = await documents.printToPdf(report.toHtml());
   try {
     assertNotAborted(options.signal);
     await files.moveFile(printedUri, targetUri);
@@ -71,7 +72,7 @@ export async function createReport(
   options: TaskOptions = {},
 ): Promise<HandoverFile> {
   const survey = await context.database.read((reader) => getSurvey(reader, scope));
-  const name = `${createHandoverBaseName('report', survey, context.getNow())}.pdf`;
+  const name = `${createExportBaseName('report', survey.scopeName, context.getNow())}.pdf`;
   const uri = context.files.getCacheUri(`${EXPORT_DIRECTORY}/${name}`);
   const missingFileCount = await printReport(
     context,

@@ -3,12 +3,9 @@ import type { ImageAdapter, ResizeOptions } from '../../device/media';
 import { isDefect, type LocatedEvidence } from '../../domain/report/reportContent';
 import { createProgressTracker, type TaskOptions } from '../progressTracker';
 
-/** In base64 characters. The HTML is one string, which is copied on its way to the web view. */
-export const IMAGE_BUDGET = 10_000_000;
-
-// Both are about 290 dpi at their printed width: half a page for a defect, a third otherwise.
-const DEFECT_SIZE: ResizeOptions = { maxLongEdge: 1000, quality: 0.6 };
-const REGULAR_SIZE: ResizeOptions = { maxLongEdge: 660, quality: 0.6 };
+// Both are about 260 dpi at their printed width: half a page for a defect, a third otherwise.
+const DEFECT_SIZE: ResizeOptions = { maxLongEdge: 900, quality: 0.6 };
+const REGULAR_SIZE: ResizeOptions = { maxLongEdge: 600, quality: 0.6 };
 
 interface ImageContext {
   files: FileStore;
@@ -45,16 +42,17 @@ async function readResizedImage({ files, images }: ImageContext, item: LocatedEv
   }
 }
 
-/** Inlines images, defects first, until the next one would exceed IMAGE_BUDGET. */
+/** Inlines images, defects first, until the next one would exceed budget base64 characters. */
 export async function loadReportPhotos(
   context: ImageContext,
   items: LocatedEvidence[],
+  budget: number,
   options: TaskOptions,
 ): Promise<ReportPhotos> {
   const { files } = context;
   const tracker = createProgressTracker(options, items.length);
   const photos: ReportPhotos = { included: [], omitted: [], unreadable: [] };
-  let remainingBudget = IMAGE_BUDGET;
+  let remainingBudget = budget;
 
   async function addItem(item: LocatedEvidence) {
     if ((await files.getFileInfo(files.getDocumentUri(item.evidence.filePath))) === null) {

@@ -1,4 +1,4 @@
-import { ASSET_STATUSES, type PlainDate } from '../../../domain/entities';
+import { ASSET_STATUSES } from '../../../domain/entities';
 import type { Survey } from '../../../domain/handover/survey';
 import { type Markup, markup } from '../../../domain/report/markup';
 import type { StatusCounts } from '../../../domain/status';
@@ -17,7 +17,7 @@ const BUILDINGS_SVG = markup`<svg width="220" height="150" viewBox="0 0 220 150"
   <path d="M3 147h214" stroke-width="4"/>
 </svg>`;
 
-function renderFacts(texts: ReportTexts, { project, buildings }: Survey, today: PlainDate): Markup {
+function renderFacts(texts: ReportTexts, { project, buildings }: Survey): Markup {
   const { t } = texts;
   const onlyBuilding = buildings.length === 1 ? buildings[0]?.building : undefined;
   const facts: [label: string, value: string | null | undefined][] = [
@@ -25,7 +25,7 @@ function renderFacts(texts: ReportTexts, { project, buildings }: Survey, today: 
     [t('report.reference'), project.reference],
     [t('report.address'), onlyBuilding?.address],
     [t('report.yearBuilt'), onlyBuilding?.yearBuilt?.toString()],
-    [t('report.date'), texts.formatDate(today)],
+    [t('report.date'), texts.formatDate(texts.today)],
   ];
   const rows = facts.map(([label, value]) =>
     value ? markup`<tr><td class="secondary">${label}</td><td><b>${value}</b></td></tr>` : null,
@@ -33,12 +33,7 @@ function renderFacts(texts: ReportTexts, { project, buildings }: Survey, today: 
   return markup`<table class="facts">${rows}</table>`;
 }
 
-export function renderCover(
-  texts: ReportTexts,
-  survey: Survey,
-  counts: StatusCounts,
-  today: PlainDate,
-): Markup {
+export function renderCover(texts: ReportTexts, survey: Survey, counts: StatusCounts): Markup {
   const { t } = texts;
   const scope = texts.hasSeveralBuildings
     ? t('common.buildingCount', { count: survey.buildings.length })
@@ -55,5 +50,5 @@ export function renderCover(
         <p class="scope">${scope}</p>
       </div>
     </div>
-    ${renderFacts(texts, survey, today)}${renderColumns(tiles)}`;
+    ${renderFacts(texts, survey)}${renderColumns(tiles)}`;
 }

@@ -17,11 +17,11 @@ import {
 } from './reportElements';
 import type { ReportTexts } from './reportTexts';
 
-interface FindingGroup {
+export interface FindingGroup {
   name: keyof Findings | 'defects';
   tone: Tone;
   count: number;
-  body: Content;
+  body: Markup;
 }
 
 function* renderFindingTable<Item extends LocatedAsset>(
@@ -53,11 +53,10 @@ function* renderFindingTable<Item extends LocatedAsset>(
   return renderTable(columns, rows);
 }
 
-export function* createFindingGroups(
+export function* createAssetGroups(
   texts: ReportTexts,
   findings: Findings,
-  photos: ReportPhotos,
-): Steps<FindingGroup[]> {
+): Steps<Record<keyof Findings, FindingGroup>> {
   const { t } = texts;
 
   function* createAssetGroup(name: keyof Findings, tone: Tone): Steps<FindingGroup> {
@@ -85,14 +84,27 @@ export function* createFindingGroups(
       renderStatus(texts, asset),
     ],
   );
-  const defectGrid = renderPhotoGrid(texts, photos, 'defects');
-  return [
-    { name: 'notFound', tone: 'error', count: findings.notFound.length, body: notFoundTable },
-    yield* createAssetGroup('addedOnSite', 'primary'),
-    yield* createAssetGroup('poorCondition', 'warning'),
-    { name: 'defects', tone: 'error', count: countPhotos(photos).defectCount, body: defectGrid },
-    { name: 'overdue', tone: 'warning', count: findings.overdue.length, body: overdueTable },
-  ];
+  return {
+    notFound: {
+      name: 'notFound',
+      tone: 'error',
+      count: findings.notFound.length,
+      body: notFoundTable,
+    },
+    addedOnSite: yield* createAssetGroup('addedOnSite', 'primary'),
+    poorCondition: yield* createAssetGroup('poorCondition', 'warning'),
+    overdue: {
+      name: 'overdue',
+      tone: 'warning',
+      count: findings.overdue.length,
+      body: overdueTable,
+    },
+  };
+}
+
+export function createDefectGroup(texts: ReportTexts, photos: ReportPhotos): FindingGroup {
+  const body = renderPhotoGrid(texts, photos, 'defects');
+  return { name: 'defects', tone: 'error', count: countPhotos(photos).defectCount, body };
 }
 
 function getTone({ count, tone }: FindingGroup): Tone {

@@ -28,7 +28,7 @@ export function renderPhotoGrid(
   texts: ReportTexts,
   photos: ReportPhotos,
   selection: 'defects' | 'others',
-): Content {
+): Markup {
   const { t } = texts;
   const isSelected = (item: LocatedEvidence) => isDefect(item) === (selection === 'defects');
   const columnCount = selection === 'defects' ? 2 : 3;
@@ -46,12 +46,12 @@ export function renderPhotoGrid(
 
   const omittedCount = photos.omitted.filter(isSelected).length;
   const unreadableCount = photos.unreadable.filter(isSelected).length;
-  return [
+  const notices = [
     omittedCount > 0 && renderNotice('primary', t('report.omitted', { count: omittedCount })),
     unreadableCount > 0 &&
       renderNotice('warning', t('report.unreadable', { count: unreadableCount })),
-    rows,
   ];
+  return markup`${notices}${rows}`;
 }
 
 /** Returns how many photos and videos are defects and how many are not, shown or absent. */

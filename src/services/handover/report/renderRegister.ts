@@ -55,7 +55,7 @@ function* renderBuilding(texts: ReportTexts, survey: BuildingSurvey): Steps<Cont
       texts.formatBuilding(survey.building),
       t('common.assetCount', { count: assets.length }),
     ]);
-    const title = markup`${name} <span class="secondary">· ${details}</span>`;
+    const title = markup`${name} <span class="secondary">&middot; ${details}</span>`;
     content.push(renderTable(columns, rows, title));
   }
 

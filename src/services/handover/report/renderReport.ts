@@ -1,21 +1,35 @@
-import type { PlainDate } from '../../../domain/entities';
 import type { Survey } from '../../../domain/handover/survey';
 import { type Markup, markup } from '../../../domain/report/markup';
-import { collectFindings, countStatuses } from '../../../domain/report/reportContent';
-import type { Language } from '../../../domain/settings';
+import {
+  collectFindings,
+  countStatuses,
+  type Findings,
+} from '../../../domain/report/reportContent';
 import type { Steps } from '../../../domain/steps';
 import type { ReportPhotos } from '../loadReportPhotos';
 import { renderCover } from './renderCover';
-import { createFindingGroups, renderFindings, renderFindingsOverview } from './renderFindings';
+import {
+  createAssetGroups,
+  createDefectGroup,
+  type FindingGroup,
+  renderFindings,
+  renderFindingsOverview,
+} from './renderFindings';
 import { renderPhotoSection } from './renderPhotos';
 import { renderRegister } from './renderRegister';
 import { renderSummary } from './renderSummary';
 import { renderColumns } from './reportElements';
 import { REPORT_STYLES } from './reportStyles';
-import { createReportTexts, type ReportTexts } from './reportTexts';
+import type { ReportTexts } from './reportTexts';
 
 /** The web view that prints the report loads nothing but the inlined images. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+
+interface AssetTables {
+  groups: Record<keyof Findings, FindingGroup>;
+  register: Markup;
+  length: number;
+}
 
 function renderSignOff({ t }: ReportTexts, { project, scopeName }: Survey): Markup {
   const fields = [t('fields.name'), t('report.company'), t('report.date'), t('report.signature')];
@@ -30,33 +44,47 @@ function renderSignOff({ t }: ReportTexts, { project, scopeName }: Survey): Mark
   </section>`;
 }
 
+/** Renders the tables that list assets, whose length decides how many photos fit. */
+export function* renderAssetTables(texts: ReportTexts, { buildings }: Survey): Steps<AssetTables> {
+  const groups = yield* createAssetGroups(texts, collectFindings(buildings, texts.today));
+  const register = yield* renderRegister(texts, buildings);
+  const length = Object.values(groups).reduce(
+    (sum, { body }) => sum + body.length,
+    register.length,
+  );
+  return { groups, register, length };
+}
+
 /** Returns the report as one self-contained HTML document. */
-export function* renderReport(
+export function renderReport(
+  texts: ReportTexts,
   survey: Survey,
+  { groups, register }: AssetTables,
   photos: ReportPhotos,
-  language: Language,
-  today: PlainDate,
-): Steps<string> {
-  const texts = createReportTexts(survey, language, today);
+): Markup {
   const { buildings } = survey;
   const counts = countStatuses(buildings.flatMap(({ assets }) => assets));
-  const findings = collectFindings(buildings, today);
-  const findingGroups = yield* createFindingGroups(texts, findings, photos);
-  const register = yield* renderRegister(texts, buildings);
+  const findingGroups = [
+    groups.notFound,
+    groups.addedOnSite,
+    groups.poorCondition,
+    createDefectGroup(texts, photos),
+    groups.overdue,
+  ];
 
   return markup`<!DOCTYPE html>
-<html lang="${language}"><head>
+<html lang="${texts.language}"><head>
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
   <meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
-  <title>${texts.t('report.title')} – ${survey.scopeName}</title>
+  <title>${texts.t('report.title')} &ndash; ${survey.scopeName}</title>
   <style>${REPORT_STYLES}</style>
 </head><body>
-  ${renderCover(texts, survey, counts, today)}
+  ${renderCover(texts, survey, counts)}
   ${renderSummary(texts, buildings, counts, renderFindingsOverview(texts, findingGroups))}
   ${renderFindings(texts, findingGroups)}
   ${register}
   ${renderPhotoSection(texts, photos)}
   ${renderSignOff(texts, survey)}
-</body></html>`.source;
+</body></html>`;
 }

@@ -43,7 +43,7 @@ export function renderRow([key = null, ...cells]: Content[], notes: string | nul
   const notesRow =
     notes !== null &&
     markup`<tr class="notes"><td></td><td colspan="${cells.length}">${notes}</td></tr>`;
-  return markup`<tbody><tr><td class="code">${key}</td>${otherCells}</tr>${notesRow}</tbody>`;
+  return markup`<tbody><tr><td class="code">${key}</td>${otherCells}</tr>${notesRow}</tbody>`.joinChunks();
 }
 
 /** The headers, and the title when there is one, repeat on each page of the table. */

@@ -16,6 +16,8 @@ export function createReportTexts(survey: Survey, language: Language, today: Pla
   return {
     ...formatters,
     t,
+    language,
+    today,
     hasSeveralBuildings,
     serialNumberLabel: t('report.serialNumber'),
     formatDate: cacheResults(formatters.formatDate),
