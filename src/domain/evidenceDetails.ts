@@ -27,3 +27,9 @@ export function areDetailsEqual(first: EvidenceDetails, second: EvidenceDetails)
     second.assets.every((asset) => firstAssetIds.has(asset.id))
   );
 }
+
+export function toggleLinkedAsset(details: EvidenceDetails, asset: LinkedAsset): EvidenceDetails {
+  const otherAssets = details.assets.filter(({ id }) => id !== asset.id);
+  const wasLinked = otherAssets.length < details.assets.length;
+  return { ...details, assets: wasLinked ? otherAssets : [...otherAssets, asset] };
+}

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { removeUnusedFiles } from '../services/app/removeUnusedFiles';
@@ -10,6 +10,9 @@ interface SessionProviderProps {
   onRestart: (session: AppSession) => Promise<void>;
   children: ReactNode;
 }
+
+// The default, a timeout, delays the result of every query by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

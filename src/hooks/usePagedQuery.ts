@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Reader } from '../database/database';
 import type { Page, PageRange } from '../database/paging';
@@ -9,6 +10,8 @@ import { useServiceContext } from './useSession';
 const PAGE_SIZE = 50;
 
 export interface PagedQueryState<Item> extends QueryState<Page<Item>> {
+  /** True while data belongs to the previous queryKey. */
+  isPlaceholderData: boolean;
   loadNextPage: () => void;
 }
 
@@ -22,7 +25,7 @@ export function usePagedQuery<Item>(
   readPage: (reader: Reader, range: PageRange) => Promise<Page<Item>>,
 ): PagedQueryState<Item> {
   const { database } = useServiceContext();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: offset }) =>
       database.read((reader) => readPage(reader, { offset, limit: PAGE_SIZE })),
@@ -34,13 +37,20 @@ export function usePagedQuery<Item>(
     placeholderData: keepPreviousData,
   });
 
-  async function loadNextPage() {
-    // Without cancelling, this call joins a refetch in progress, which adds no page.
-    const result = await fetchNextPage({ cancelRefetch: false });
-    if (result.hasNextPage && result.data?.items.length === data?.items.length) {
-      await fetchNextPage({ cancelRefetch: false });
+  const itemCount = data?.items.length;
+  const hasMoreItems = data !== undefined && data.items.length < data.totalCount;
+  const loadNextPage = useCallback(() => {
+    async function fetchPage() {
+      // Without cancelling, this call joins a refetch in progress, which adds no page.
+      const result = await fetchNextPage({ cancelRefetch: false });
+      if (result.hasNextPage && result.data?.items.length === itemCount) {
+        await fetchNextPage({ cancelRefetch: false });
+      }
     }
-  }
+    if (hasMoreItems) {
+      void fetchPage();
+    }
+  }, [fetchNextPage, hasMoreItems, itemCount]);
 
-  return { data, error, refetch, loadNextPage: () => void (hasNextPage && loadNextPage()) };
+  return { data, error, refetch, isPlaceholderData, loadNextPage };
 }

@@ -18,6 +18,15 @@ export function updateAssetList(routeKey: string, changes: AssetListState): void
   useAssetListStore.setState((lists) => ({ [routeKey]: { ...lists[routeKey], ...changes } }));
 }
 
+/** Empties the selection, so that no action applies to rows that the new criteria hide. */
+export function updateAssetCriteria(routeKey: string, changes: AssetCriteria): void {
+  const { criteria, selectedIds } = useAssetListStore.getState()[routeKey] ?? {};
+  updateAssetList(routeKey, {
+    criteria: { ...criteria, ...changes },
+    selectedIds: selectedIds && new Set(),
+  });
+}
+
 /** Enters selection mode if necessary. */
 export function toggleSelectedAsset(routeKey: string, assetId: string): void {
   const selectedIds = new Set(useAssetListStore.getState()[routeKey]?.selectedIds);

@@ -11,7 +11,7 @@ Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configura
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Query results arrive from a timer, outside the act scope of the user's action.
+// Query results arrive asynchronously, outside the act scope of the user's action.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
 jest.mock(

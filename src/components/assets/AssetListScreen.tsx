@@ -2,9 +2,9 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssetList } from '../../hooks/assets/useAssetList';
-import { AppIconButton } from '../common/AppIconButton';
 import { Screen } from '../common/Screen';
 import { AssetSelectionBar } from './AssetSelectionBar';
+import { SelectAllButton } from './SelectAllButton';
 
 interface AssetListScreenProps extends ComponentProps<typeof Screen> {
   list: AssetList;
@@ -17,25 +17,13 @@ export function AssetListScreen({ list, children, ...screenProps }: AssetListScr
     return <Screen {...screenProps}>{children}</Screen>;
   }
 
-  const selectedCount = list.selectedIds.size;
-  const areAllSelected = selectedCount > 0 && selectedCount === list.query.data?.totalCount;
   return (
     <Screen
-      title={t('assets.selectedCount', { count: selectedCount })}
+      title={t('assets.selectedCount', { count: list.selectedIds.size })}
       subtitle={screenProps.title}
       leadingButton="close"
       onLeadingPress={list.endSelection}
-      actions={
-        areAllSelected ? (
-          <AppIconButton
-            icon="select-off"
-            label={t('assets.selectNone')}
-            onPress={list.selectNone}
-          />
-        ) : (
-          <AppIconButton icon="select-all" label={t('assets.selectAll')} onPress={list.selectAll} />
-        )
-      }
+      actions={<SelectAllButton list={list} />}
       footer={<AssetSelectionBar list={list} />}
     >
       {children}

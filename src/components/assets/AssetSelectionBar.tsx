@@ -20,7 +20,7 @@ export function AssetSelectionBar({ list }: { list: AssetList }) {
   const moveAssets = useMoveAssets();
   const [isPickingRoom, setIsPickingRoom] = useState(false);
 
-  const { buildingId } = list.filter;
+  const { buildingId } = list.initialFilter;
   const assetIds = [...(list.selectedIds ?? [])];
   const isEmpty = assetIds.length === 0;
   const subject = t('common.assetCount', { count: assetIds.length });

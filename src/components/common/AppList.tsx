@@ -3,6 +3,8 @@ import { useEffect, useRef } from 'react';
 
 import { layoutStyles } from '../../theme/layoutStyles';
 
+/** In dp beyond the viewport. Every row within it renders again for new search results. */
+const DRAW_DISTANCE = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface AppListProps<Item> extends FlashListProps<Item> {
@@ -13,7 +15,11 @@ interface AppListProps<Item> extends FlashListProps<Item> {
 /** A virtualized list with the screen's padding. Rows are recycled, so they must hold no state. */
 export function AppList<Item>({ scrollResetKey, ...listProps }: AppListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  useEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset()) {
+      listRef.current.scrollToTop({ animated: false });
+    }
+  }, [scrollResetKey]);
 
   return (
     <FlashList
@@ -23,6 +29,7 @@ export function AppList<Item>({ scrollResetKey, ...listProps }: AppListProps<Ite
       keyboardDismissMode="on-drag"
       // The default anchors the first visible row, which hides rows that a new filter adds above it.
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       {...listProps}
     />

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { useColors } from '../../theme/themedStyles';
+import { createThemedStyles } from '../../theme/themedStyles';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -21,6 +21,10 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
-  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  const colorStyles = useColorStyles();
+  return <Text {...textProps} style={[TEXT_STYLES[variant], colorStyles[color], style]} />;
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

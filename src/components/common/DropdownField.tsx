@@ -4,7 +4,8 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { createThemedStyles, useColors } from '../../theme/themedStyles';
-import { OptionPickerDialog, type PickerOption } from '../dialogs/OptionPickerDialog';
+import type { PickerOption } from '../dialogs/OptionList';
+import { OptionPickerDialog } from '../dialogs/OptionPickerDialog';
 import { OptionRow } from './OptionRow';
 import { PickerField, type PickerFieldProps } from './PickerField';
 

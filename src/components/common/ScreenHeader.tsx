@@ -11,7 +11,8 @@ import { AppText } from './AppText';
 
 export interface ScreenHeaderProps {
   title: string;
-  subtitle?: string;
+  /** Text, or a component that renders bare text. */
+  subtitle?: ReactNode;
   leadingButton?: 'back' | 'close' | 'none';
   /** Replaces the default action of the leading button, which is to go back. */
   onLeadingPress?: () => void;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
@@ -13,7 +14,7 @@ interface TagProps {
   icon?: IconName;
 }
 
-export function Tag({ label, tone, icon }: TagProps) {
+export const Tag = memo(function Tag({ label, tone, icon }: TagProps) {
   const colors = useColors();
   return (
     <View style={[styles.tag, { backgroundColor: colors[`${tone}Container`] }]}>
@@ -23,7 +24,7 @@ export function Tag({ label, tone, icon }: TagProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,10 @@ const COLUMN_COUNT = 3;
 /** The section is part of the form's scroll view, which mounts all of its content. */
 const MAX_ITEM_COUNT = 6;
 
-export function AssetEvidenceSection(filter: { buildingId: string; assetId: string }) {
+export const AssetEvidenceSection = memo(function AssetEvidenceSection(filter: {
+  buildingId: string;
+  assetId: string;
+}) {
   const { buildingId, assetId } = filter;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -78,7 +82,7 @@ export function AssetEvidenceSection(filter: { buildingId: string; assetId: stri
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   unlink: {

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useRooms } from '../../hooks/rooms/useRooms';
 import { formatFloor } from '../../i18n/labels';
 import { AppButton } from '../common/AppButton';
-import { OptionPickerDialog, type PickerOption } from '../dialogs/OptionPickerDialog';
+import type { PickerOption } from '../dialogs/OptionList';
+import { OptionPickerDialog } from '../dialogs/OptionPickerDialog';
 import { RoomFormDialog } from './RoomFormDialog';
 
 interface RoomPickerDialogProps {

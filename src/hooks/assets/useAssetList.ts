@@ -1,62 +1,62 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
+import { listAssetIds } from '../../database/assets/assetListQueries';
 import type { AssetFilter } from '../../domain/assetFilter';
 import {
   type AssetCriteria,
   removeAssetList,
   toggleSelectedAsset,
+  updateAssetCriteria,
   updateAssetList,
   useAssetListStore,
 } from '../../store/useAssetListStore';
-import { useAssetIdReader, useAssetPages } from './useAssets';
+import { useServiceContext } from '../useSession';
 
-/** The filter, rows and selection of the current screen's asset list. */
+/**
+ * The selection and the actions of the current screen's asset list. It leaves the filter and the
+ * rows to the components that show them, so that a keystroke or a status tap renders only those.
+ */
 export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
   const navigation = useNavigation();
+  const { database } = useServiceContext();
   const routeKey = useRoute().key;
-  const criteria = useAssetListStore((lists) => lists[routeKey]?.criteria);
   const selectedIds = useAssetListStore((lists) => lists[routeKey]?.selectedIds);
   useEffect(() => () => removeAssetList(routeKey), [routeKey]);
 
-  const createFilter = useCallback(
-    (changes?: AssetCriteria): AssetFilter => ({ buildingId, status, roomId, ...changes }),
-    [buildingId, status, roomId],
-  );
-  const filter = useMemo(() => createFilter(criteria), [createFilter, criteria]);
-  const readAssetIds = useAssetIdReader(filter);
-
-  const endSelection = () => updateAssetList(routeKey, { selectedIds: undefined });
-  // In selection mode, Back ends the selection and keeps the screen open.
-  usePreventRemove(selectedIds !== undefined, endSelection);
-
-  return {
-    filter,
-    query: useAssetPages(filter),
-    // Empties the selection, so that no action applies to rows that the new criteria hide.
-    updateCriteria: (changes: AssetCriteria) =>
-      updateAssetList(routeKey, {
-        criteria: { ...criteria, ...changes },
-        selectedIds: selectedIds && new Set(),
-      }),
-    // Reads the criteria when called, so that a keystroke does not render every row again.
-    openAsset: useCallback(
-      (assetId: string) => {
-        const currentCriteria = useAssetListStore.getState()[routeKey]?.criteria;
-        navigation.navigate('AssetDetail', { assetId, filter: createFilter(currentCriteria) });
+  const list = useMemo(() => {
+    const initialFilter: AssetFilter = { buildingId, status, roomId };
+    const getFilter = () => ({
+      ...initialFilter,
+      ...useAssetListStore.getState()[routeKey]?.criteria,
+    });
+    return {
+      routeKey,
+      initialFilter,
+      updateCriteria: (changes: AssetCriteria) => updateAssetCriteria(routeKey, changes),
+      openAsset: (assetId: string) =>
+        navigation.navigate('AssetDetail', { assetId, filter: getFilter() }),
+      toggleAsset: (assetId: string) => toggleSelectedAsset(routeKey, assetId),
+      selectNone: () => updateAssetList(routeKey, { selectedIds: new Set() }),
+      /** Includes the matching assets beyond the loaded pages. */
+      selectAll: async () => {
+        const assetIds = await database.read((reader) => listAssetIds(reader, getFilter()));
+        updateAssetList(routeKey, { selectedIds: new Set(assetIds) });
       },
-      [navigation, routeKey, createFilter],
-    ),
-    selectedIds,
-    toggleAsset: useCallback(
-      (assetId: string) => toggleSelectedAsset(routeKey, assetId),
-      [routeKey],
-    ),
-    selectNone: () => updateAssetList(routeKey, { selectedIds: new Set() }),
-    selectAll: async () =>
-      updateAssetList(routeKey, { selectedIds: new Set(await readAssetIds()) }),
-    endSelection,
-  };
+      endSelection: () => updateAssetList(routeKey, { selectedIds: undefined }),
+    };
+  }, [buildingId, status, roomId, routeKey, navigation, database]);
+
+  // In selection mode, Back ends the selection and keeps the screen open.
+  usePreventRemove(selectedIds !== undefined, list.endSelection);
+
+  return useMemo(() => ({ ...list, selectedIds }), [list, selectedIds]);
 }
 
 export type AssetList = ReturnType<typeof useAssetList>;
+
+/** The list's initial filter with the user's criteria. */
+export function useAssetListFilter({ routeKey, initialFilter }: AssetList): AssetFilter {
+  const criteria = useAssetListStore((lists) => lists[routeKey]?.criteria);
+  return useMemo(() => ({ ...initialFilter, ...criteria }), [initialFilter, criteria]);
+}

@@ -1,7 +1,6 @@
 import {
   getAdjacentAssetIds,
   getAssetPage,
-  listAssetIds,
   listCodesWithPrefix,
   listDistinctValues,
 } from '../../database/assets/assetListQueries';
@@ -13,7 +12,6 @@ import { deleteAsset } from '../../services/assets/deleteAsset';
 import { saveAsset } from '../../services/assets/saveAsset';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { usePagedQuery } from '../usePagedQuery';
-import { useServiceContext } from '../useSession';
 import { useWriteAction } from '../useWriteAction';
 
 export const ASSET_PAGES_KEY = 'assetPages';
@@ -22,12 +20,6 @@ export function useAssetPages(filter: AssetFilter) {
   return usePagedQuery([ASSET_PAGES_KEY, filter], (reader, range) =>
     getAssetPage(reader, filter, range),
   );
-}
-
-/** Returns a function that reads the ids of all matching assets, beyond the loaded pages. */
-export function useAssetIdReader(filter: AssetFilter): () => Promise<string[]> {
-  const { database } = useServiceContext();
-  return () => database.read((reader) => listAssetIds(reader, filter));
 }
 
 /** The adjacent ids come from filter, or without one from the asset's building. */

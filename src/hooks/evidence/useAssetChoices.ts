@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { LinkedAsset } from '../../domain/evidenceDetails';
 import type { EvidenceScope } from '../../domain/evidenceFilter';
@@ -24,10 +24,19 @@ export function useAssetChoices(buildingId: string, roomId: string, selectedAsse
     searchText,
   });
 
-  const leadingAssets = searchText === '' ? criteria.leadingAssets : [];
-  const leadingIds = new Set(leadingAssets.map((asset) => asset.id));
-  const otherAssets = query.data?.items.filter((asset) => !leadingIds.has(asset.id)) ?? [];
-  const assets: AssetChoice[] = [...leadingAssets, ...otherAssets];
+  // The leading assets change together with the results, so that the rows render once.
+  const [loadedCriteria, setLoadedCriteria] = useState(criteria);
+  if (!query.isPlaceholderData && loadedCriteria !== criteria) {
+    setLoadedCriteria(criteria);
+  }
+
+  const matchingAssets = query.data?.items;
+  const assets = useMemo((): AssetChoice[] => {
+    const leadingAssets = loadedCriteria.searchText === '' ? loadedCriteria.leadingAssets : [];
+    const leadingIds = new Set(leadingAssets.map((asset) => asset.id));
+    const otherAssets = matchingAssets?.filter((asset) => !leadingIds.has(asset.id)) ?? [];
+    return [...leadingAssets, ...otherAssets];
+  }, [loadedCriteria, matchingAssets]);
 
   return {
     query,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AssetListScreen } from '../../components/assets/AssetListScreen';
 import { AppIconButton } from '../../components/common/AppIconButton';
-import { QueryContent } from '../../components/common/QueryContent';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { calculateProgress } from '../../domain/status';
 import { useAssetList } from '../../hooks/assets/useAssetList';
@@ -47,9 +46,7 @@ export function RoomDetailScreen({ route }: ScreenProps<'RoomDetail'>) {
             }
             footer={room && <CaptureButtons roomId={room.id} />}
           >
-            <QueryContent query={list.query}>
-              {({ items }) => <RoomChecklist detail={detail} list={list} assets={items} />}
-            </QueryContent>
+            <RoomChecklist detail={detail} list={list} />
           </AssetListScreen>
         );
       }}

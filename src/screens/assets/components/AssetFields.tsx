@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,11 @@ interface AssetFieldsProps {
   isNew: boolean;
 }
 
-export function AssetFields({ form, buildingId, isNew }: AssetFieldsProps) {
+export const AssetFields = memo(function AssetFields({
+  form,
+  buildingId,
+  isNew,
+}: AssetFieldsProps) {
   const { t } = useTranslation();
 
   const surveyFields = (
@@ -91,4 +96,4 @@ export function AssetFields({ form, buildingId, isNew }: AssetFieldsProps) {
       <NextDueNotice form={form} />
     </>
   );
-}
+});

@@ -1,29 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FilterChip } from '../../../components/common/FilterChip';
 import { SearchField } from '../../../components/common/SearchField';
-import { OptionPickerDialog } from '../../../components/dialogs/OptionPickerDialog';
-import { RoomPickerDialog } from '../../../components/rooms/RoomPickerDialog';
-import { ASSET_STATUSES } from '../../../domain/entities';
-import type { AssetList } from '../../../hooks/assets/useAssetList';
-import { useRoom } from '../../../hooks/rooms/useRooms';
-import type { AssetCriteria } from '../../../store/useAssetListStore';
+import { type AssetList, useAssetListFilter } from '../../../hooks/assets/useAssetList';
 import { layoutStyles } from '../../../theme/layoutStyles';
-import { DistinctValuePickerDialog } from './DistinctValuePickerDialog';
+import { AssetFilterChips } from './AssetFilterChips';
 
 export function AssetFilterBar({ list }: { list: AssetList }) {
-  const { buildingId, searchText = '', status, roomId, type } = list.filter;
+  const { searchText = '', ...chipFilter } = useAssetListFilter(list);
   const { t } = useTranslation();
-  const room = useRoom(roomId ?? null).data;
-  const [openPicker, setOpenPicker] = useState<'status' | 'room' | 'type' | null>(null);
-
-  const closePicker = () => setOpenPicker(null);
-  function applyCriteria(changes: AssetCriteria) {
-    closePicker();
-    list.updateCriteria(changes);
-  }
 
   return (
     <View style={layoutStyles.listToolbar}>
@@ -32,55 +17,7 @@ export function AssetFilterBar({ list }: { list: AssetList }) {
         value={searchText}
         onChangeText={(text) => list.updateCriteria({ searchText: text })}
       />
-      <View style={layoutStyles.wrappingRow}>
-        <FilterChip
-          label={t('fields.status')}
-          valueText={status && t(`status.${status}`)}
-          onPress={() => setOpenPicker('status')}
-          onClear={() => applyCriteria({ status: undefined })}
-        />
-        <FilterChip
-          label={t('fields.room')}
-          valueText={roomId === null ? t('common.noRoom') : room?.name}
-          onPress={() => setOpenPicker('room')}
-          onClear={() => applyCriteria({ roomId: undefined })}
-        />
-        <FilterChip
-          label={t('fields.type')}
-          valueText={type}
-          onPress={() => setOpenPicker('type')}
-          onClear={() => applyCriteria({ type: undefined })}
-        />
-      </View>
-
-      {openPicker === 'status' && (
-        <OptionPickerDialog
-          title={t('fields.status')}
-          options={ASSET_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
-          selectedValue={status}
-          onSelect={(value) => applyCriteria({ status: value })}
-          onDismiss={closePicker}
-        />
-      )}
-      {openPicker === 'room' && (
-        <RoomPickerDialog
-          title={t('fields.room')}
-          buildingId={buildingId}
-          selectedRoomId={roomId}
-          includesNoRoomOption
-          onSelect={(value) => applyCriteria({ roomId: value })}
-          onDismiss={closePicker}
-        />
-      )}
-      {openPicker === 'type' && (
-        <DistinctValuePickerDialog
-          buildingId={buildingId}
-          field="type"
-          selectedValue={type}
-          onSelect={(value) => applyCriteria({ type: value })}
-          onDismiss={closePicker}
-        />
-      )}
+      <AssetFilterChips {...chipFilter} onChange={list.updateCriteria} />
     </View>
   );
 }

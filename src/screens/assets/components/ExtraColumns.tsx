@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { ExtraColumn } from '../../../domain/entities';
 import { SPACING } from '../../../theme/dimensions';
 
-export function ExtraColumns({ extra }: { extra: ExtraColumn[] }) {
+export const ExtraColumns = memo(function ExtraColumns({ extra }: { extra: ExtraColumn[] }) {
   const { t } = useTranslation();
   const filledColumns = extra.filter(([, value]) => value !== '');
   if (filledColumns.length === 0) {
@@ -26,6 +27,6 @@ export function ExtraColumns({ extra }: { extra: ExtraColumn[] }) {
       </RowGroup>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm } });

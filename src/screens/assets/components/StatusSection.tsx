@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,7 @@ import { useRelativeDayFormatter } from '../../../hooks/useRelativeDayFormatter'
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
 
-export function StatusSection({ asset }: { asset: Asset }) {
+export const StatusSection = memo(function StatusSection({ asset }: { asset: Asset }) {
   const { id, buildingId, code, status, statusConfirmedAt } = asset;
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -50,7 +51,7 @@ export function StatusSection({ asset }: { asset: Asset }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   confirmation: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
@@ -13,10 +14,15 @@ interface AssetChoiceRowProps {
   asset: AssetChoice;
   showsRoom: boolean;
   isChecked: boolean;
-  onPress: () => void;
+  onToggle: (asset: AssetChoice) => void;
 }
 
-export function AssetChoiceRow({ asset, showsRoom, isChecked, onPress }: AssetChoiceRowProps) {
+export const AssetChoiceRow = memo(function AssetChoiceRow({
+  asset,
+  showsRoom,
+  isChecked,
+  onToggle,
+}: AssetChoiceRowProps) {
   const styles = useStyles();
   const roomName = showsRoom ? asset.roomName : null;
 
@@ -25,7 +31,7 @@ export function AssetChoiceRow({ asset, showsRoom, isChecked, onPress }: AssetCh
       role="checkbox"
       aria-checked={isChecked}
       aria-label={joinDetails([asset.code, asset.name, roomName])}
-      onPress={onPress}
+      onPress={() => onToggle(asset)}
       style={styles.row}
     >
       <CheckboxIcon isChecked={isChecked} />
@@ -42,7 +48,7 @@ export function AssetChoiceRow({ asset, showsRoom, isChecked, onPress }: AssetCh
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: {

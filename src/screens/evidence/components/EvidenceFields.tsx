@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, Dispatch, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DropdownField } from '../../../components/common/DropdownField';
@@ -9,7 +9,7 @@ import type { EvidenceDetails } from '../../../domain/evidenceDetails';
 
 export interface EvidenceFieldsProps {
   details: EvidenceDetails;
-  onChange: (details: EvidenceDetails) => void;
+  onChange: Dispatch<SetStateAction<EvidenceDetails>>;
 }
 
 // The sheet moves above the keyboard only for its own input component.

@@ -1,13 +1,15 @@
 import { BottomSheetFlatList, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../../components/common/AppButton';
 import { AppIconButton } from '../../../components/common/AppIconButton';
 import { AppText } from '../../../components/common/AppText';
+import { getIndexKey } from '../../../components/common/getIndexKey';
 import { SearchField } from '../../../components/common/SearchField';
 import { SectionHeader } from '../../../components/common/SectionHeader';
+import { toggleLinkedAsset } from '../../../domain/evidenceDetails';
 import { type AssetChoice, useAssetChoices } from '../../../hooks/evidence/useAssetChoices';
 import { SPACING } from '../../../theme/dimensions';
 import { layoutStyles } from '../../../theme/layoutStyles';
@@ -35,14 +37,23 @@ export function EvidenceForm({
   const { t } = useTranslation();
   const choices = useAssetChoices(buildingId, roomId, details.assets);
   const [isSearching, setIsSearching] = useState(false);
-  const selectedIds = new Set(details.assets.map((asset) => asset.id));
 
-  function toggleAsset(asset: AssetChoice) {
-    const assets = selectedIds.has(asset.id)
-      ? details.assets.filter(({ id }) => id !== asset.id)
-      : [...details.assets, asset];
-    onChange({ ...details, assets });
-  }
+  // The rows' props keep their identity, so that typing a caption renders no row.
+  const toggleAsset = useCallback(
+    (asset: AssetChoice) => onChange((current) => toggleLinkedAsset(current, asset)),
+    [onChange],
+  );
+  const renderRow = useCallback(
+    ({ item: asset }: { item: AssetChoice }) => (
+      <AssetChoiceRow
+        asset={asset}
+        showsRoom={choices.scope === 'building'}
+        isChecked={details.assets.some(({ id }) => id === asset.id)}
+        onToggle={toggleAsset}
+      />
+    ),
+    [choices.scope, details.assets, toggleAsset],
+  );
 
   function endSearch() {
     choices.setSearchText('');
@@ -71,11 +82,10 @@ export function EvidenceForm({
         // A new list starts at the top.
         key={isSearching ? 'search' : 'form'}
         data={choices.assets}
-        extraData={details.assets}
-        keyExtractor={(asset: AssetChoice) => asset.id}
+        keyExtractor={getIndexKey}
         keyboardShouldPersistTaps="handled"
         onEndReached={choices.query.loadNextPage}
-        windowSize={5}
+        windowSize={3}
         style={layoutStyles.fill}
         contentContainerStyle={styles.listContent}
         ListHeaderComponent={
@@ -86,7 +96,7 @@ export function EvidenceForm({
                 <SectionHeader title={t('evidence.linkToAssets')} />
               </View>
               <AppText variant="label" color="primary" aria-live="polite" style={styles.count}>
-                {t('assets.selectedCount', { count: selectedIds.size })}
+                {t('assets.selectedCount', { count: details.assets.length })}
               </AppText>
             </View>
             <View style={layoutStyles.row}>
@@ -104,14 +114,7 @@ export function EvidenceForm({
             <AssetChoicesNotice choices={choices} />
           </View>
         }
-        renderItem={({ item: asset }: { item: AssetChoice }) => (
-          <AssetChoiceRow
-            asset={asset}
-            showsRoom={choices.scope === 'building'}
-            isChecked={selectedIds.has(asset.id)}
-            onPress={() => toggleAsset(asset)}
-          />
-        )}
+        renderItem={renderRow}
       />
       {!isSearching && footer}
     </>

@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { type ReactNode, type RefObject, useCallback } from 'react';
+import { type ReactNode, type RefObject, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,6 +50,7 @@ export function EvidenceSheet({
     PREFERRED_HEIGHT * Math.max(fontScale, 1) + insets.bottom,
     windowHeight - insets.top - SPACING.sm,
   );
+  const snapPoints = useMemo(() => [height], [height]);
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <SheetBackdrop {...props} thumbnailUri={thumbnailUri} sheetHeight={height} />
@@ -60,7 +61,7 @@ export function EvidenceSheet({
   return (
     <BottomSheet
       ref={ref}
-      snapPoints={[height]}
+      snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose
       enableBlurKeyboardOnGesture

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssetTitle } from '../../../components/assets/AssetTitle';
@@ -10,13 +11,20 @@ import { layoutStyles } from '../../../theme/layoutStyles';
 interface MovableAssetRowProps {
   asset: AssetListItem;
   isInRoom: boolean;
-  onMove: () => void;
+  onMove: (asset: AssetListItem) => void;
 }
 
-export function MovableAssetRow({ asset, isInRoom, onMove }: MovableAssetRowProps) {
+export const MovableAssetRow = memo(function MovableAssetRow({
+  asset,
+  isInRoom,
+  onMove,
+}: MovableAssetRowProps) {
   const { t } = useTranslation();
   return (
-    <Card onPress={isInRoom ? undefined : onMove} style={[layoutStyles.row, layoutStyles.listItem]}>
+    <Card
+      onPress={isInRoom ? undefined : () => onMove(asset)}
+      style={[layoutStyles.row, layoutStyles.listItem]}
+    >
       <AssetTitle asset={asset}>
         <IconLabel icon="door" text={asset.roomName ?? t('common.noRoom')} />
       </AssetTitle>
@@ -27,4 +35,4 @@ export function MovableAssetRow({ asset, isInRoom, onMove }: MovableAssetRowProp
       )}
     </Card>
   );
-}
+});

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppButton } from '../../../components/common/AppButton';
 import { AppList } from '../../../components/common/AppList';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { QueryContent } from '../../../components/common/QueryContent';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { StatusProgressBar } from '../../../components/common/StatusProgressBar';
 import { RoomEvidenceSection } from '../../../components/evidence/RoomEvidenceSection';
@@ -12,6 +13,7 @@ import type { AssetListItem } from '../../../database/assets/assetListQueries';
 import type { ConfirmedStatus } from '../../../domain/entities';
 import { calculateProgress } from '../../../domain/status';
 import type { AssetList } from '../../../hooks/assets/useAssetList';
+import { useAssetPages } from '../../../hooks/assets/useAssets';
 import { useSetAssetStatus } from '../../../hooks/assets/useSetAssetStatus';
 import type { RoomDetail } from '../../../hooks/rooms/useRooms';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -24,15 +26,11 @@ import { NextRoomCard } from './NextRoomCard';
 interface RoomChecklistProps {
   detail: RoomDetail;
   list: AssetList;
-  assets: AssetListItem[];
 }
 
-export function RoomChecklist({
-  detail: { room, nextRoom, counts },
-  list,
-  assets,
-}: RoomChecklistProps) {
-  const { buildingId } = list.filter;
+export function RoomChecklist({ detail: { room, nextRoom, counts }, list }: RoomChecklistProps) {
+  const { buildingId } = list.initialFilter;
+  const query = useAssetPages(list.initialFilter);
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
@@ -83,45 +81,49 @@ export function RoomChecklist({
     </View>
   );
 
+  const emptyState = room ? (
+    <EmptyState
+      illustration="assets"
+      title={t('rooms.noAssetsTitle')}
+      message={t('rooms.noAssetsMessage')}
+    >
+      <AppButton
+        variant="tonal"
+        icon="plus"
+        label={t('assets.add')}
+        onPress={() => addAsset(room.id)}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration="success"
+      title={t('rooms.allAssignedTitle')}
+      message={t('rooms.allAssignedMessage')}
+    >
+      <AppButton label={t('common.goBack')} onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+
   return (
-    <AppList
-      data={assets}
-      keyExtractor={(asset) => asset.id}
-      onEndReached={list.query.loadNextPage}
-      ListHeaderComponent={header}
-      renderItem={renderRow}
-      ListEmptyComponent={
-        room ? (
-          <EmptyState
-            illustration="assets"
-            title={t('rooms.noAssetsTitle')}
-            message={t('rooms.noAssetsMessage')}
-          >
-            <AppButton
-              variant="tonal"
-              icon="plus"
-              label={t('assets.add')}
-              onPress={() => addAsset(room.id)}
-            />
-          </EmptyState>
-        ) : (
-          <EmptyState
-            illustration="success"
-            title={t('rooms.allAssignedTitle')}
-            message={t('rooms.allAssignedMessage')}
-          >
-            <AppButton label={t('common.goBack')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        )
-      }
-      ListFooterComponent={
-        nextRoom && selectedIds === undefined ? (
-          <NextRoomCard
-            nextRoom={nextRoom}
-            isCurrentRoomComplete={assetCount > 0 && counts.open === 0}
-          />
-        ) : null
-      }
-    />
+    <QueryContent query={query}>
+      {({ items }) => (
+        <AppList
+          data={items}
+          keyExtractor={(asset) => asset.id}
+          onEndReached={query.loadNextPage}
+          ListHeaderComponent={header}
+          renderItem={renderRow}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={
+            nextRoom && selectedIds === undefined ? (
+              <NextRoomCard
+                nextRoom={nextRoom}
+                isCurrentRoomComplete={assetCount > 0 && counts.open === 0}
+              />
+            ) : null
+          }
+        />
+      )}
+    </QueryContent>
   );
 }

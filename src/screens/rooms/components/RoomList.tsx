@@ -1,4 +1,5 @@
-import { memo, useState } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,6 +29,36 @@ interface RoomListProps {
   onOpenRoom: (roomId: string | null) => void;
 }
 
+function listEntries(
+  t: TFunction,
+  rooms: RoomSummary[],
+  unassignedCounts: StatusCounts,
+): RoomEntry[] {
+  const floors = new Set(rooms.map((room) => room.floor));
+  const headingsByFloor = new Map(
+    [...floors].map((floor) => [
+      floor,
+      floor === null ? t('rooms.noFloor') : formatFloor(t, floor),
+    ]),
+  );
+  const entries = rooms.map((room): RoomEntry => ({
+    roomId: room.id,
+    name: room.name,
+    heading: headingsByFloor.get(room.floor) ?? '',
+    counts: room,
+    evidenceCount: room.evidenceCount,
+  }));
+  if (calculateProgress(unassignedCounts).assetCount > 0) {
+    entries.push({
+      roomId: null,
+      name: t('rooms.unassigned'),
+      heading: t('common.noRoom'),
+      counts: unassignedCounts,
+    });
+  }
+  return entries;
+}
+
 export const RoomList = memo(function RoomList({
   rooms,
   unassignedCounts,
@@ -36,28 +67,10 @@ export const RoomList = memo(function RoomList({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
 
-  const floors = new Set(rooms.map((room) => room.floor));
-  const headingsByFloor = new Map(
-    [...floors].map((floor) => [
-      floor,
-      floor === null ? t('rooms.noFloor') : formatFloor(t, floor),
-    ]),
+  const allEntries = useMemo(
+    () => listEntries(t, rooms, unassignedCounts),
+    [t, rooms, unassignedCounts],
   );
-  const allEntries = rooms.map((room): RoomEntry => ({
-    roomId: room.id,
-    name: room.name,
-    heading: headingsByFloor.get(room.floor) ?? '',
-    counts: room,
-    evidenceCount: room.evidenceCount,
-  }));
-  if (calculateProgress(unassignedCounts).assetCount > 0) {
-    allEntries.push({
-      roomId: null,
-      name: t('rooms.unassigned'),
-      heading: t('common.noRoom'),
-      counts: unassignedCounts,
-    });
-  }
   const isMatch = createSearchPredicate(searchText);
   const entries = allEntries.filter(({ name, heading }) => isMatch(`${name} ${heading}`));
 
@@ -74,12 +87,12 @@ export const RoomList = memo(function RoomList({
         data={entries}
         scrollResetKey={searchText}
         keyExtractor={(entry) => String(entry.roomId)}
-        renderItem={({ item: { roomId, heading, ...cardProps }, index }) => (
+        renderItem={({ item: { heading, ...cardProps }, index }) => (
           <View style={layoutStyles.stack}>
             {createMatchKey(heading) !== createMatchKey(entries[index - 1]?.heading ?? '') && (
               <SectionHeader title={heading} />
             )}
-            <RoomCard {...cardProps} onPress={() => onOpenRoom(roomId)} />
+            <RoomCard {...cardProps} onOpen={onOpenRoom} />
           </View>
         )}
         ListEmptyComponent={

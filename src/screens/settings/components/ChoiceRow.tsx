@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import {
-  OptionPickerDialog,
-  type PickerOption,
-} from '../../../components/dialogs/OptionPickerDialog';
+import type { PickerOption } from '../../../components/dialogs/OptionList';
+import { OptionPickerDialog } from '../../../components/dialogs/OptionPickerDialog';
 import type { IconName } from '../../../theme/icons';
 import { SettingsRow } from './SettingsRow';
 
