@@ -1,9 +1,15 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import type { DeviceAdapters } from '../../src/device/adapters';
 import { BUILDING_NAME, PROJECT_NAME } from './seedData';
 import { pressButton, pressText } from './userActions';
+
+// FlashList finishes loading in an animation frame, outside any act scope. Importing App has
+// replaced this global, so setupJest cannot wrap it.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => void act(() => callback(time)));
 
 /**
  * Renders the whole app and waits for the home screen. The app shares the context's data, so
