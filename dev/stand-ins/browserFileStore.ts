@@ -110,8 +110,6 @@ export async function createBrowserFileStore(getNow: () => Date): Promise<FileSt
         close: () => writeBlob(uri, new Blob(chunks)),
       };
     },
-    copyFile: async (sourceUri, destinationUri) =>
-      writeBlob(destinationUri, await readBlob(sourceUri)),
     async moveFile(sourceUri, destinationUri) {
       await writeBlob(destinationUri, await readBlob(sourceUri));
       await cache.delete(sourceUri);

@@ -78,8 +78,6 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
       const handle = await fs.open(await prepareDestination(uri), 'w');
       return { write: (bytes) => handle.appendFile(bytes), close: () => handle.close() };
     },
-    copyFile: async (sourceUri, destinationUri) =>
-      fs.copyFile(fileURLToPath(sourceUri), await prepareDestination(destinationUri)),
     moveFile: async (sourceUri, destinationUri) =>
       fs.rename(fileURLToPath(sourceUri), await prepareDestination(destinationUri)),
     deleteFile: (uri) => fs.rm(fileURLToPath(uri), { force: true }),

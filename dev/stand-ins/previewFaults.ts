@@ -61,7 +61,6 @@ export function createFaultInjector() {
       ...files,
       writeFile: wrapOperation(files.writeFile.bind(files), 'fileWrite'),
       openForWriting: wrapOperation(files.openForWriting.bind(files), 'fileWrite'),
-      copyFile: wrapOperation(files.copyFile.bind(files), 'fileWrite'),
       moveFile: wrapOperation(files.moveFile.bind(files), 'fileWrite'),
     };
   }

@@ -37,7 +37,6 @@ export interface FileStore {
   openForReading(uri: string): Promise<FileReadHandle>;
   openForWriting(uri: string): Promise<FileWriteHandle>;
 
-  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   deleteFile(uri: string): Promise<void>;
   deleteDirectory(directoryUri: string): Promise<void>;

@@ -13,7 +13,7 @@ import { createMemoryFileStore } from './memoryFileStore';
 function createFakeImages(files: FileStore) {
   async function copyToCache(sourceUri: string, directoryName: string) {
     const uri = files.getCacheUri(`${directoryName}/${randomUUID()}.jpg`);
-    await files.copyFile(sourceUri, uri);
+    await files.writeFile(uri, await files.readBytes(sourceUri));
     return uri;
   }
 

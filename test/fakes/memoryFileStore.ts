@@ -59,7 +59,6 @@ export function createMemoryFileStore(getNow = () => new Date()) {
         close: async () => {},
       };
     },
-    copyFile: async (sourceUri, destinationUri) => setContent(destinationUri, getBytes(sourceUri)),
     moveFile: async (sourceUri, destinationUri) => {
       setContent(destinationUri, getBytes(sourceUri));
       filesByUri.delete(sourceUri);

@@ -71,8 +71,6 @@ export const expoFileStore: FileStore = {
       };
     }),
 
-  copyFile: async (sourceUri, destinationUri) =>
-    new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true }),
   moveFile: async (sourceUri, destinationUri) =>
     new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true }),
   deleteFile: (uri) => runAsPromise(() => deleteIfPresent(new File(uri))),
