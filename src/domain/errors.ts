@@ -1,5 +1,5 @@
 export type DomainErrorCode =
-  'duplicateCode' | 'duplicateRoom' | 'recordNotFound' | 'reportTooLarge' | 'staleImportPlan';
+  'duplicateCode' | 'duplicateRoom' | 'recordNotFound' | 'staleImportPlan';
 
 /** A violated rule. The UI translates `code`; `message` is for developers. */
 export class DomainError extends Error {

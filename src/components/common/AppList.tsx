@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { layoutStyles } from '../../theme/layoutStyles';
 
-/** In dp beyond the viewport. Every row within it renders again for new search results. */
+/** FlashList's default on a phone, in dp. Stating it makes the benchmarks render as many rows. */
 const DRAW_DISTANCE = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 

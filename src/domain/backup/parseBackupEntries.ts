@@ -119,8 +119,8 @@ export function parseBuildingEntry(
   return parseValue(buildingEntrySchema, parseJson(bytes));
 }
 
-/** Returns value itself, because zod's copies would double the memory of the building. */
+/** Updates value in place, because keeping zod's copies would double the memory of the building. */
 export function parseAsset(value: unknown): Asset {
-  parseValue(assetSchema, value) satisfies Asset;
-  return value as Asset;
+  const asset = parseValue(assetSchema, value);
+  return Object.assign(value as object, asset);
 }

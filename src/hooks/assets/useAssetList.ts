@@ -24,7 +24,7 @@ export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
   const selectedIds = useAssetListStore((lists) => lists[routeKey]?.selectedIds);
   useEffect(() => () => removeAssetList(routeKey), [routeKey]);
 
-  const list = useMemo(() => {
+  const controls = useMemo(() => {
     const initialFilter: AssetFilter = { buildingId, status, roomId };
     const getFilter = () => ({
       ...initialFilter,
@@ -48,9 +48,9 @@ export function useAssetList({ buildingId, status, roomId }: AssetFilter) {
   }, [buildingId, status, roomId, routeKey, navigation, database]);
 
   // In selection mode, Back ends the selection and keeps the screen open.
-  usePreventRemove(selectedIds !== undefined, list.endSelection);
+  usePreventRemove(selectedIds !== undefined, controls.endSelection);
 
-  return useMemo(() => ({ ...list, selectedIds }), [list, selectedIds]);
+  return useMemo(() => ({ ...controls, selectedIds }), [controls, selectedIds]);
 }
 
 export type AssetList = ReturnType<typeof useAssetList>;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { CancelledError, InsufficientSpaceError } from '../../domain/archive/archiveErrors';
-import { DomainError } from '../../domain/errors';
 import { showSnackbar } from '../../store/useSnackbarStore';
 import { useFormatters } from '../useFormatters';
 
@@ -14,8 +13,6 @@ export function useTaskErrorSnackbar(): (error: unknown, defaultText: string) =>
     if (error instanceof InsufficientSpaceError) {
       const size = formatByteCount(error.requiredByteCount - error.freeByteCount);
       showSnackbar({ text: t('export.insufficientSpace', { size }), isError: true });
-    } else if (error instanceof DomainError) {
-      showSnackbar({ text: t(`errors.${error.code}`), isError: true });
     } else if (!(error instanceof CancelledError)) {
       showSnackbar({ text: defaultText, isError: true });
     }

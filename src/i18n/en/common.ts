@@ -101,8 +101,6 @@ export default {
     duplicateRoom: 'This floor already has a room with this name',
     recordNotFound: 'This item no longer exists',
     recordNotFoundMessage: 'It has been deleted. Go back to continue.',
-    reportTooLarge:
-      'Too many assets for one report. Export per building, or export the asset list.',
     staleImportPlan:
       'This building changed in the meantime. Nothing was saved: check the review again.',
     saveFailed: 'Could not save, so nothing was changed. Check the free space and try again.',

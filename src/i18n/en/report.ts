@@ -45,6 +45,7 @@ export default {
   photos: 'Photos',
   photosIntro: 'Photos of defects are under Findings.',
   videoStill: 'Video still',
+  tableOmitted: 'This list is too long for one report. The asset list (CSV) contains every asset.',
   omitted_one: '{{count, number}} more photo or video is only in the handover package.',
   omitted_other: '{{count, number}} more photos and videos are only in the handover package.',
   unreadable_one: '{{count, number}} photo or video is not shown: its file could not be read.',

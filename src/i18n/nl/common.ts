@@ -106,8 +106,6 @@ export default {
     duplicateRoom: 'Op deze verdieping is al een ruimte met deze naam',
     recordNotFound: 'Dit onderdeel bestaat niet meer',
     recordNotFoundMessage: 'Het is verwijderd. Ga terug om verder te gaan.',
-    reportTooLarge:
-      'Te veel installaties voor één rapport. Exporteer per gebouw of exporteer de installatielijst.',
     staleImportPlan:
       'Dit gebouw is intussen gewijzigd. Er is niets opgeslagen: controleer het overzicht opnieuw.',
     saveFailed:

@@ -54,6 +54,8 @@ export default {
   photos: 'Foto’s',
   photosIntro: 'Foto’s van gebreken staan onder Bevindingen.',
   videoStill: 'Beeld uit video',
+  tableOmitted:
+    'Deze lijst is te lang voor één rapport. De installatielijst (CSV) bevat alle installaties.',
   omitted_one: 'Nog {{count, number}} foto of video staat alleen in het opleverpakket.',
   omitted_other: 'Nog {{count, number}} foto’s en video’s staan alleen in het opleverpakket.',
   unreadable_one: '{{count, number}} foto of video ontbreekt: het bestand was niet leesbaar.',

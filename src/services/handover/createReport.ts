@@ -4,7 +4,6 @@ import type { ExportScope } from '../../domain/exportScope';
 import { createExportBaseName } from '../../domain/fileNames';
 import type { Survey } from '../../domain/handover/survey';
 import { formatPlainDate } from '../../domain/plainDate';
-import { assertPrintable, calculateImageBudget } from '../../domain/report/reportBudget';
 import { listLocatedEvidence } from '../../domain/report/reportContent';
 import type { Language } from '../../domain/settings';
 import { EXPORT_DIRECTORY } from '../../domain/storagePaths';
@@ -12,7 +11,9 @@ import { assertNotAborted, createSubtaskOptions, type TaskOptions } from '../pro
 import { runSteps } from '../runSteps';
 import type { ServiceContext, StorageContext } from '../serviceContext';
 import { loadReportPhotos } from './loadReportPhotos';
-import { renderAssetTables, renderReport } from './report/renderReport';
+import { renderAssetTables } from './report/renderAssetTables';
+import { renderPhoto } from './report/renderPhotos';
+import { renderReport } from './report/renderReport';
 import { createReportTexts } from './report/reportTexts';
 
 const PHOTO_PROGRESS_START = 0.1;
@@ -45,12 +46,11 @@ export async function printReport(
   const photos = await loadReportPhotos(
     context,
     listLocatedEvidence(survey.buildings),
-    calculateImageBudget(tables.length),
+    { maxLength: tables.photoBudget, getLength: (photo) => renderPhoto(texts, photo).length },
     createSubtaskOptions(options, PHOTO_PROGRESS_START, PHOTO_PROGRESS_END),
   );
   options.onProgress?.(PHOTO_PROGRESS_END);
   const report = renderReport(texts, survey, tables, photos);
-  assertPrintable(report.length);
   assertNotAborted(options.signal);
 
   // Printing cannot be interrupted, so an abort takes effect when it has finished.

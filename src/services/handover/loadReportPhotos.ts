@@ -25,6 +25,12 @@ export interface ReportPhotos {
   unreadable: LocatedEvidence[];
 }
 
+interface PhotoBudget {
+  maxLength: number;
+  /** Returns the length of a photo's HTML, with its image and its caption. */
+  getLength: (photo: ReportPhoto) => number;
+}
+
 /** Returns null when the image cannot be decoded, which must not prevent the report. */
 async function readResizedImage({ files, images }: ImageContext, item: LocatedEvidence) {
   const { kind, filePath, thumbPath } = item.evidence;
@@ -42,17 +48,17 @@ async function readResizedImage({ files, images }: ImageContext, item: LocatedEv
   }
 }
 
-/** Inlines images, defects first, until the next one would exceed budget base64 characters. */
+/** Inlines images, defects first, until the next one would exceed the budget. */
 export async function loadReportPhotos(
   context: ImageContext,
   items: LocatedEvidence[],
-  budget: number,
+  { maxLength, getLength }: PhotoBudget,
   options: TaskOptions,
 ): Promise<ReportPhotos> {
   const { files } = context;
   const tracker = createProgressTracker(options, items.length);
   const photos: ReportPhotos = { included: [], omitted: [], unreadable: [] };
-  let remainingBudget = budget;
+  let remainingBudget = maxLength;
 
   async function addItem(item: LocatedEvidence) {
     if ((await files.getFileInfo(files.getDocumentUri(item.evidence.filePath))) === null) {
@@ -65,10 +71,9 @@ export async function loadReportPhotos(
     if (jpegBase64 === null) {
       return photos.unreadable.push(item);
     }
-    remainingBudget -= jpegBase64.length;
-    return remainingBudget < 0
-      ? photos.omitted.push(item)
-      : photos.included.push({ ...item, jpegBase64 });
+    const photo = { ...item, jpegBase64 };
+    remainingBudget -= getLength(photo);
+    return remainingBudget < 0 ? photos.omitted.push(item) : photos.included.push(photo);
   }
 
   for (const item of [...items.filter(isDefect), ...items.filter((item) => !isDefect(item))]) {

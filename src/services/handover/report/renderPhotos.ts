@@ -5,7 +5,7 @@ import type { ReportPhoto, ReportPhotos } from '../loadReportPhotos';
 import { renderColumns, renderNotice, renderSecondaryLine } from './reportElements';
 import type { ReportTexts } from './reportTexts';
 
-function renderPhoto(texts: ReportTexts, photo: ReportPhoto): Markup {
+export function renderPhoto(texts: ReportTexts, photo: ReportPhoto): Markup {
   const { t } = texts;
   const { evidence, assets, jpegBase64 } = photo;
   const location = joinDetails([

@@ -80,5 +80,5 @@ export function* renderRegister(texts: ReportTexts, buildings: BuildingSurvey[])
   for (const survey of buildings) {
     content.push(yield* renderBuilding(texts, survey));
   }
-  return markup`<section><h2>${texts.t('report.register')}</h2>${content}</section>`;
+  return markup`${content}`;
 }

@@ -1,22 +1,11 @@
 import type { Survey } from '../../../domain/handover/survey';
 import { type Markup, markup } from '../../../domain/report/markup';
-import {
-  collectFindings,
-  countStatuses,
-  type Findings,
-} from '../../../domain/report/reportContent';
-import type { Steps } from '../../../domain/steps';
+import { countStatuses } from '../../../domain/report/reportContent';
 import type { ReportPhotos } from '../loadReportPhotos';
+import type { AssetTables } from './renderAssetTables';
 import { renderCover } from './renderCover';
-import {
-  createAssetGroups,
-  createDefectGroup,
-  type FindingGroup,
-  renderFindings,
-  renderFindingsOverview,
-} from './renderFindings';
+import { createDefectGroup, renderFindings, renderFindingsOverview } from './renderFindings';
 import { renderPhotoSection } from './renderPhotos';
-import { renderRegister } from './renderRegister';
 import { renderSummary } from './renderSummary';
 import { renderColumns } from './reportElements';
 import { REPORT_STYLES } from './reportStyles';
@@ -24,12 +13,6 @@ import type { ReportTexts } from './reportTexts';
 
 /** The web view that prints the report loads nothing but the inlined images. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
-
-interface AssetTables {
-  groups: Record<keyof Findings, FindingGroup>;
-  register: Markup;
-  length: number;
-}
 
 function renderSignOff({ t }: ReportTexts, { project, scopeName }: Survey): Markup {
   const fields = [t('fields.name'), t('report.company'), t('report.date'), t('report.signature')];
@@ -42,17 +25,6 @@ function renderSignOff({ t }: ReportTexts, { project, scopeName }: Survey): Mark
     <p class="intro">${t('report.signOffIntro', { subject })}</p>${renderColumns(blocks)}
     <h3>${t('report.disclaimerTitle')}</h3><p class="secondary">${t('common.disclaimer')}</p>
   </section>`;
-}
-
-/** Renders the tables that list assets, whose length decides how many photos fit. */
-export function* renderAssetTables(texts: ReportTexts, { buildings }: Survey): Steps<AssetTables> {
-  const groups = yield* createAssetGroups(texts, collectFindings(buildings, texts.today));
-  const register = yield* renderRegister(texts, buildings);
-  const length = Object.values(groups).reduce(
-    (sum, { body }) => sum + body.length,
-    register.length,
-  );
-  return { groups, register, length };
 }
 
 /** Returns the report as one self-contained HTML document. */
@@ -83,7 +55,7 @@ export function renderReport(
   ${renderCover(texts, survey, counts)}
   ${renderSummary(texts, buildings, counts, renderFindingsOverview(texts, findingGroups))}
   ${renderFindings(texts, findingGroups)}
-  ${register}
+  <section><h2>${texts.t('report.register')}</h2>${register}</section>
   ${renderPhotoSection(texts, photos)}
   ${renderSignOff(texts, survey)}
 </body></html>`;
