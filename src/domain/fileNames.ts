@@ -57,3 +57,8 @@ export function formatFileTimestamp(date: Date): string {
 export function createExportBaseName(prefix: string, scopeName: string, now: Date): string {
   return [prefix, createSafeFileName(scopeName), formatFileTimestamp(now)].join('_');
 }
+
+/** The asset list has this name on its own and inside a handover package. */
+export function createAssetsCsvName(scopeName: string, now: Date): string {
+  return `${createExportBaseName('assets', scopeName, now)}.csv`;
+}

@@ -4,7 +4,8 @@ import { LIMITS } from '../constants/limits';
 import { CONDITIONS, type Condition, type PlainDate } from './entities';
 import { getYear } from './plainDate';
 
-// The forms, the importer and restore share these schemas. Each reports a ValidationCode as its message.
+// The forms, the importer and restore share these schemas. Each reports a ValidationCode as its
+// message.
 
 export type ValidationCode =
   | 'nameRequired'

@@ -13,8 +13,8 @@ import {
   PROTECTED_FIELDS,
 } from '../entities';
 import {
-  createStoredAssetSchema,
   createBuildingSchema,
+  createStoredAssetSchema,
   projectSchema,
   roomSchema,
 } from '../validation';

@@ -12,6 +12,7 @@ import {
   useAssetListStore,
 } from '../../store/useAssetListStore';
 import { useServiceContext } from '../useSession';
+import { useAssetPages } from './useAssets';
 
 /**
  * The selection and the actions of the current screen's asset list. It leaves the filter and the
@@ -59,4 +60,9 @@ export type AssetList = ReturnType<typeof useAssetList>;
 export function useAssetListFilter({ routeKey, initialFilter }: AssetList): AssetFilter {
   const criteria = useAssetListStore((lists) => lists[routeKey]?.criteria);
   return useMemo(() => ({ ...initialFilter, ...criteria }), [initialFilter, criteria]);
+}
+
+/** The number of assets that match the list's filter; undefined until the first page has loaded. */
+export function useAssetMatchCount(list: AssetList): number | undefined {
+  return useAssetPages(useAssetListFilter(list)).data?.totalCount;
 }

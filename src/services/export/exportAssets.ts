@@ -2,7 +2,7 @@ import { getSurvey } from '../../database/handover/surveyQueries';
 import type { OutgoingFile } from '../../device/documents';
 import { writeAssetsCsv } from '../../domain/csv/writeAssetsCsv';
 import type { ExportScope } from '../../domain/exportScope';
-import { createExportBaseName } from '../../domain/fileNames';
+import { createAssetsCsvName } from '../../domain/fileNames';
 import type { ExportDelimiter } from '../../domain/settings';
 import { runSteps } from '../runSteps';
 import type { DatabaseContext, StorageContext } from '../serviceContext';
@@ -19,7 +19,7 @@ export async function createAssetsCsv(
 ): Promise<CsvFile> {
   const survey = await database.read((reader) => getSurvey(reader, scope));
   return {
-    fileName: `${createExportBaseName('assets', survey.scopeName, getNow())}.csv`,
+    fileName: createAssetsCsvName(survey.scopeName, getNow()),
     text: await runSteps(writeAssetsCsv(survey, delimiter)),
   };
 }

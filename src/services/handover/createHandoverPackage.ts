@@ -1,7 +1,7 @@
 import { getSurvey } from '../../database/handover/surveyQueries';
 import type { FileStore } from '../../device/fileStore';
 import { writeAssetsCsv } from '../../domain/csv/writeAssetsCsv';
-import { createExportBaseName } from '../../domain/fileNames';
+import { createAssetsCsvName, createExportBaseName } from '../../domain/fileNames';
 import {
   assignPackagePaths,
   EVIDENCE_CSV_PATH,
@@ -62,7 +62,7 @@ export async function createHandoverPackage(
   const { database, files, getNow } = context;
   const survey = await database.read((reader) => getSurvey(reader, scope));
   const now = getNow();
-  const assetsCsvPath = `${createExportBaseName('assets', survey.scopeName, now)}.csv`;
+  const assetsCsvPath = createAssetsCsvName(survey.scopeName, now);
   const rootPaths = [REPORT_PATH, assetsCsvPath, EVIDENCE_CSV_PATH];
   const items = assignPackagePaths(survey.buildings, rootPaths);
   const { mediaSources, missingIds } = await findMediaSources(files, items, options);

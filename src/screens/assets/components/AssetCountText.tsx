@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BuildingSummary } from '../../../database/buildings/buildingRepository';
 import { calculateProgress } from '../../../domain/status';
-import { type AssetList, useAssetListFilter } from '../../../hooks/assets/useAssetList';
-import { useAssetPages } from '../../../hooks/assets/useAssets';
+import { type AssetList, useAssetMatchCount } from '../../../hooks/assets/useAssetList';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/formatters';
 
@@ -12,7 +11,7 @@ export function AssetCountText({ list, building }: { list: AssetList; building: 
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { assetCount } = calculateProgress(building);
-  const matchCount = useAssetPages(useAssetListFilter(list)).data?.totalCount ?? assetCount;
+  const matchCount = useAssetMatchCount(list) ?? assetCount;
 
   const countText =
     matchCount === assetCount

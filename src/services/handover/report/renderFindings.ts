@@ -59,14 +59,17 @@ export function* createAssetGroups(
 ): Steps<Record<keyof Findings, FindingGroup>> {
   const { t } = texts;
 
-  function* createAssetGroup(name: keyof Findings, tone: Tone): Steps<FindingGroup> {
-    const body = yield* renderFindingTable(
+  function createGroup(name: keyof Findings, tone: Tone, body: Markup): FindingGroup {
+    return { name, tone, count: findings[name].length, body };
+  }
+
+  function renderConditionTable(items: LocatedAsset[]): Steps<Markup> {
+    return renderFindingTable(
       texts,
-      findings[name],
+      items,
       [t('fields.condition'), t('fields.status')],
       ({ asset }) => [renderCondition(texts, asset), renderStatus(texts, asset)],
     );
-    return { name, tone, count: findings[name].length, body };
   }
 
   const notFoundTable = yield* renderFindingTable(
@@ -84,21 +87,13 @@ export function* createAssetGroups(
       renderStatus(texts, asset),
     ],
   );
+  const addedTable = yield* renderConditionTable(findings.addedOnSite);
+  const poorTable = yield* renderConditionTable(findings.poorCondition);
   return {
-    notFound: {
-      name: 'notFound',
-      tone: 'error',
-      count: findings.notFound.length,
-      body: notFoundTable,
-    },
-    addedOnSite: yield* createAssetGroup('addedOnSite', 'primary'),
-    poorCondition: yield* createAssetGroup('poorCondition', 'warning'),
-    overdue: {
-      name: 'overdue',
-      tone: 'warning',
-      count: findings.overdue.length,
-      body: overdueTable,
-    },
+    notFound: createGroup('notFound', 'error', notFoundTable),
+    addedOnSite: createGroup('addedOnSite', 'primary', addedTable),
+    poorCondition: createGroup('poorCondition', 'warning', poorTable),
+    overdue: createGroup('overdue', 'warning', overdueTable),
   };
 }
 
