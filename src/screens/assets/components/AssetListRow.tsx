@@ -43,8 +43,8 @@ export const AssetListRow = memo(function AssetListRow(props: SelectableRowProps
           <CheckboxIcon isChecked={isSelected} />
         </View>
       )}
-      <View style={layoutStyles.row}>
-        <AppText variant="code" style={layoutStyles.fill}>
+      <View style={layoutStyles.spacedRow}>
+        <AppText variant="code" style={layoutStyles.shrink}>
           {asset.code}
         </AppText>
         <View style={styles.status}>
